@@ -1,0 +1,44 @@
+import type { Food } from "../food.ts";
+import { formatFoodName } from "../text/formatFoodName.ts";
+
+/** USDA's spelling of each chain, and MenuStat's, so that a chain has one name in the catalog. */
+const CHAIN_NAMES: Record<string, string> = {
+  "APPLEBEE'S": "Applebee's",
+  "ARBY'S": "Arby's",
+  "BURGER KING": "Burger King",
+  "CARRABBA'S ITALIAN GRILL": "Carrabba's Italian Grill",
+  "CHICK-FIL-A": "Chick-Fil-A",
+  "CRACKER BARREL": "Cracker Barrel",
+  "DENNY'S": "Denny's",
+  "DOMINO'S": "Dominos",
+  KFC: "KFC",
+  "LITTLE CAESARS": "Little Caesars",
+  "McDONALD'S": "McDonald's",
+  "OLIVE GARDEN": "Olive Garden",
+  "ON THE BORDER": "On the Border",
+  "PAPA JOHN'S": "Papa John's",
+  "PIZZA HUT": "Pizza Hut",
+  POPEYES: "Popeyes",
+  SUBWAY: "Subway",
+  "T.G.I. FRIDAY'S": "TGI Friday's",
+  "TACO BELL": "Taco Bell",
+  "WEND'YS": "Wendy's",
+  "WENDY'S": "Wendy's",
+};
+
+/** Shelf headings that start a description and say nothing that the rest does not. */
+const HEADING =
+  /^(?:Alcoholic beverages?|Beverages|Crustaceans|Desserts|Game meat|Leavening agents|Mollusks|Side dishes|Snacks|Spices), /i;
+const LABORATORY_NOTE = / ?\(includes foods for USDA's food distribution program\)|, analyzed \d+/i;
+
+/** Returns the name, brand and source for the description of a Standard Reference food. */
+export function parseUsdaDescription(description: string): Pick<Food, "name" | "brand" | "source"> {
+  const text = description
+    .replace(LABORATORY_NOTE, "")
+    .replace(HEADING, "")
+    .replace(/^Cereals ready-to-eat,/, "Cereal,");
+  const chain = Object.entries(CHAIN_NAMES).find(([prefix]) => text.startsWith(prefix));
+  if (chain === undefined) return { name: formatFoodName(text), brand: null, source: "catalog" };
+  const [prefix, brand] = chain;
+  return { name: formatFoodName(text.slice(prefix.length)), brand, source: "restaurant" };
+}
