@@ -1,0 +1,17 @@
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from "react-native-reanimated";
+
+// Each library's own mock of its native module.
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays to hooks, and Reanimated warns about each.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
