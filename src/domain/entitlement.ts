@@ -1,12 +1,16 @@
-export interface Entitlement {
-  isPro: boolean;
-  productId: string | null;
-  /** ISO 8601 instant; `null` when access does not expire or was never bought. */
-  expiresAt: string | null;
-  inTrial: boolean;
-  /** ISO 8601 instant of the store's answer. */
-  lastVerifiedAt: string;
-}
+import { z } from "zod";
+
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  productId: z.string().nullable(),
+  /** `null` when access does not expire or was never bought. */
+  expiresAt: z.iso.datetime({ offset: true }).nullable(),
+  inTrial: z.boolean(),
+  /** The instant of the store's answer. */
+  lastVerifiedAt: z.iso.datetime({ offset: true }),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
 
 /** Returns whether `entitlement` grants Pro at `now`. Access ends at `expiresAt` exactly. */
 export function hasProAccess(entitlement: Entitlement | null, now: Date): boolean {
