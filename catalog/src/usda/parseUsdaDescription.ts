@@ -1,16 +1,16 @@
 import type { Food } from "../food.ts";
 import { formatFoodName } from "../text/formatFoodName.ts";
 
-/** USDA's spelling of each chain, and MenuStat's, so that a chain has one name in the catalog. */
+/** Maps the start of a USDA description to the chain's own spelling of its name. */
 const CHAIN_NAMES: Record<string, string> = {
   "APPLEBEE'S": "Applebee's",
   "ARBY'S": "Arby's",
   "BURGER KING": "Burger King",
   "CARRABBA'S ITALIAN GRILL": "Carrabba's Italian Grill",
-  "CHICK-FIL-A": "Chick-Fil-A",
+  "CHICK-FIL-A": "Chick-fil-A",
   "CRACKER BARREL": "Cracker Barrel",
   "DENNY'S": "Denny's",
-  "DOMINO'S": "Dominos",
+  "DOMINO'S": "Domino's",
   KFC: "KFC",
   "LITTLE CAESARS": "Little Caesars",
   "McDONALD'S": "McDonald's",
@@ -20,7 +20,7 @@ const CHAIN_NAMES: Record<string, string> = {
   "PIZZA HUT": "Pizza Hut",
   POPEYES: "Popeyes",
   SUBWAY: "Subway",
-  "T.G.I. FRIDAY'S": "TGI Friday's",
+  "T.G.I. FRIDAY'S": "TGI Fridays",
   "TACO BELL": "Taco Bell",
   "WEND'YS": "Wendy's",
   "WENDY'S": "Wendy's",

@@ -1,0 +1,61 @@
+/** The part of the index that holds a food. Each is searched for its own candidates. */
+export type Scope = "generic" | "product" | "restaurant";
+
+/** What the ranker knows about a food. */
+export type SearchDocument = {
+  scope: Scope;
+  /** The food's score for a query that matches its name exactly. */
+  prior: number;
+  /** Where a restaurant item comes in its chain's menu, from 0 for a main dish; otherwise 0. */
+  menuSection: number;
+  /** Fiber per 100 g, or per serving without a weight; `null` when unknown. */
+  fiber: number | null;
+  /** The significant terms of the name, then of each alias. Each list starts with its head noun. */
+  names: string[][];
+  /** The term lists that each name the brand or chain in full. */
+  brands: string[][];
+  /** Terms that a query may match, and that cost nothing when it does not. */
+  keywords: string[];
+};
+
+function encodeGroups(groups: string[][]): string {
+  return groups.map((terms) => ` ${terms.join(" ")} `).join("/");
+}
+
+function decodeTerms(text: string): string[] {
+  const trimmed = text.trim();
+  return trimmed === "" ? [] : trimmed.split(" ");
+}
+
+function decodeGroups(text: string): string[][] {
+  return text === "" ? [] : text.split("/").map(decodeTerms);
+}
+
+/**
+ * Returns `document` without its scope as text in which every term, and nothing else, has a space
+ * on both sides, so that a database can test for a term or a prefix with a substring search:
+ * "0.4|0|6.2| bean black | bush best | canned ".
+ */
+export function encodeDocument(document: SearchDocument): string {
+  return [
+    Number(document.prior.toFixed(4)),
+    document.menuSection,
+    document.fiber === null ? "" : Number(document.fiber.toFixed(1)),
+    encodeGroups(document.names),
+    encodeGroups(document.brands),
+    encodeGroups([document.keywords]),
+  ].join("|");
+}
+
+export function decodeDocument(scope: Scope, text: string): SearchDocument {
+  const [prior, menuSection, fiber, names = "", brands = "", keywords = ""] = text.split("|");
+  return {
+    scope,
+    prior: Number(prior),
+    menuSection: Number(menuSection),
+    fiber: fiber ? Number(fiber) : null,
+    names: decodeGroups(names),
+    brands: decodeGroups(brands),
+    keywords: decodeTerms(keywords),
+  };
+}

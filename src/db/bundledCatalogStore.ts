@@ -1,0 +1,50 @@
+import {
+  MAX_COMPLETIONS,
+  type Posting,
+  type SearchStore,
+  type VocabularyEntry,
+} from "@understory/catalog";
+
+import type { SqlConnection } from "./SqlConnection";
+
+// U+FFFF sorts after every character that a term can hold.
+const FIND_TERMS_SQL = `
+  SELECT 'generic' AS scope, term, document_count AS documentCount FROM terms
+  WHERE term IN (
+    SELECT value FROM json_each(?1)
+    UNION ALL
+    SELECT term FROM spellings WHERE key IN (SELECT value FROM json_each(?2))
+    UNION ALL
+    SELECT term FROM (
+      SELECT term FROM terms WHERE term >= ?3 AND term < ?3 || char(65535)
+      ORDER BY best_rank, term LIMIT ${MAX_COMPLETIONS}
+    )
+  )`;
+
+function createScanSql(substringCount: number): string {
+  return `
+    SELECT * FROM (
+      SELECT id, 'generic' AS scope, document AS encodedDocument
+      FROM postings JOIN documents USING (id)
+      WHERE term = ? ${"AND instr(document, ?) ".repeat(substringCount)}
+      ORDER BY rank LIMIT ?
+    )`;
+}
+
+/** Returns the search index of the file that `npm run catalog:build` writes. */
+export function createBundledCatalogStore(connection: SqlConnection): SearchStore {
+  return {
+    findTerms: ({ terms, spellingKeys, prefix }) =>
+      connection.getAllAsync<VocabularyEntry>(FIND_TERMS_SQL, [
+        JSON.stringify(terms),
+        JSON.stringify(spellingKeys),
+        prefix,
+      ]),
+
+    scanPostings: (scans) =>
+      connection.getAllAsync<Posting>(
+        scans.map(({ substrings }) => createScanSql(substrings.length)).join(" UNION "),
+        scans.flatMap(({ term, substrings, limit }) => [term, ...substrings, limit]),
+      ),
+  };
+}
