@@ -6,7 +6,7 @@ export { formatFoodName } from "./text/formatFoodName.ts";
 export { isCommonFood } from "./search/commonFoodLookup.ts";
 export type { IndexedFood } from "./search/createDocument.ts";
 export { createFoodIndex, type FoodIndex } from "./search/createFoodIndex.ts";
-export { createIndexEntry, type IndexEntry } from "./search/createIndexEntry.ts";
+export { createIndexEntry, INDEX_ENTRY_VERSION } from "./search/createIndexEntry.ts";
 export { findMatchRanges, type MatchRange } from "./search/findMatchRanges.ts";
 export { isConfidentMatch } from "./search/isConfidentMatch.ts";
 export { normalizeQuery } from "./search/parseQuery.ts";

@@ -10,6 +10,9 @@ export type IndexEntry = {
   postings: { term: string; rank: number }[];
 };
 
+/** Increase this when a change gives the same food another entry, so that servers reindex. */
+export const INDEX_ENTRY_VERSION = 1;
+
 /** Keeps the order of the common foods, and every rank within a 32-bit integer. */
 const RANKS_PER_SCORE_UNIT = 2500;
 

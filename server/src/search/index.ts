@@ -1,0 +1,2 @@
+export { createFoodSearch, type FoodSearch } from "./createFoodSearch.ts";
+export { refreshSearchIndex, SEARCH_INDEX_VERSION } from "./refreshSearchIndex.ts";

@@ -1,0 +1,74 @@
+import {
+  MAX_COMPLETIONS,
+  type Posting,
+  type SearchStore,
+  type VocabularyEntry,
+} from "@understory/catalog";
+import type pg from "pg";
+
+// These limits bound the work of a search whatever the size of the catalog.
+const MAX_TERMS_PER_PREFIX = 1000;
+const MAX_TERMS_PER_SPELLING_KEY = 50;
+const MAX_POSTINGS_PER_SCAN = 5000;
+
+// Each subquery ends in LIMIT, which also keeps the planner from flattening it into a join that
+// reads a whole table. U+FFFF sorts after every character that a term can hold.
+const FIND_TERMS = `
+  SELECT entry.* FROM unnest($1::text[]) AS scopes (scope), (
+    SELECT unnest($2::text[]) COLLATE "C"
+    UNION
+    SELECT term FROM unnest($3::text[]) AS keys (key), LATERAL (
+      SELECT term FROM search_spellings WHERE key = keys.key LIMIT ${MAX_TERMS_PER_SPELLING_KEY}
+    ) AS spelling
+    UNION
+    SELECT term FROM unnest($5::text[]) AS scopes (scope), LATERAL (
+      SELECT term FROM (
+        SELECT term, completion_rank FROM search_terms
+        WHERE scope = scopes.scope AND term >= $4 AND term < $4 || U&'\\FFFF'
+        ORDER BY term LIMIT ${MAX_TERMS_PER_PREFIX}
+      ) AS completion
+      ORDER BY completion_rank, term LIMIT ${MAX_COMPLETIONS}
+    ) AS best_completion
+  ) AS terms (term), LATERAL (
+    SELECT scope, term, document_count AS "documentCount" FROM search_terms
+    WHERE scope = scopes.scope AND term = terms.term LIMIT 1
+  ) AS entry`;
+
+const SCAN_POSTINGS = `
+  SELECT DISTINCT food_id AS id, scan.scope, document AS "encodedDocument"
+  FROM json_to_recordset($1) AS scan (scope text, term text, patterns text[], "limit" integer),
+  LATERAL (
+    SELECT * FROM (
+      SELECT food_id, document FROM search_postings
+      WHERE term = scan.term AND scope = scan.scope
+      ORDER BY rank, food_id LIMIT ${MAX_POSTINGS_PER_SCAN}
+    ) AS posting
+    WHERE document LIKE ALL (scan.patterns) LIMIT scan."limit"
+  ) AS candidate`;
+
+export function createPostgresStore(pool: pg.Pool): SearchStore {
+  return {
+    async findTerms({ scopes, terms, spellingKeys, prefix, prefixScopes }) {
+      const { rows } = await pool.query<VocabularyEntry>({
+        name: "find_terms",
+        text: FIND_TERMS,
+        values: [scopes, terms, spellingKeys, prefix, prefixScopes],
+      });
+      return rows;
+    },
+
+    async scanPostings(scans) {
+      // Terms hold only letters and digits, so a substring needs no escaping in a pattern.
+      const records = scans.map(({ substrings, ...scan }) => ({
+        ...scan,
+        patterns: substrings.map((substring) => `%${substring}%`),
+      }));
+      const { rows } = await pool.query<Posting>({
+        name: "scan_postings",
+        text: SCAN_POSTINGS,
+        values: [JSON.stringify(records)],
+      });
+      return rows;
+    },
+  };
+}
