@@ -14,8 +14,8 @@ export interface Journal {
   write<Result>(task: Task<Result>): Promise<Result>;
   /** Rewrites the database file and empties its WAL file, so that neither holds deleted rows. */
   compact(): Promise<void>;
-  /** Returns a number that changes with each write, for caches. */
-  getRevision(): number;
+  /** Calls `listener` after each committed write, before that write's promise resolves. */
+  addWriteListener(listener: () => void): void;
 }
 
 /** Configures and migrates `connection`. A failed migration changes no data. */
@@ -24,7 +24,7 @@ export async function prepareJournal(connection: SqlConnection): Promise<Journal
   await migrateJournal(connection);
 
   let lastTask: Promise<unknown> = Promise.resolve();
-  let revision = 0;
+  const writeListeners: (() => void)[] = [];
 
   function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
     const result = lastTask.then(() => task(connection));
@@ -34,12 +34,14 @@ export async function prepareJournal(connection: SqlConnection): Promise<Journal
 
   return {
     read: enqueueTask,
-    write(task) {
-      revision += 1;
-      return enqueueTask(() => runTransaction(connection, task));
-    },
+    write: (task) =>
+      enqueueTask(async () => {
+        const result = await runTransaction(connection, task);
+        writeListeners.forEach((listener) => listener());
+        return result;
+      }),
     compact: () =>
       enqueueTask(() => connection.execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)")),
-    getRevision: () => revision,
+    addWriteListener: (listener) => writeListeners.push(listener),
   };
 }
