@@ -1,0 +1,40 @@
+import { useRef, useState } from "react";
+
+import { useShowSnackbar } from "@/components/feedback/Snackbar";
+
+export const SAVE_FAILED_MESSAGE = "That didn't save. Nothing was lost, so please try again.";
+
+interface ActionOptions {
+  /** Ignores calls after the first success. For a form that closes when it saves. */
+  isSingleUse?: boolean;
+  /** Replaces the default, a snackbar with `SAVE_FAILED_MESSAGE`. */
+  onError?(error: unknown): void;
+}
+
+/** Wraps a write so that a double tap runs it once and a failure is shown. */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+  { isSingleUse = false, onError }: ActionOptions = {},
+) {
+  const showSnackbar = useShowSnackbar();
+  const [isPending, setIsPending] = useState(false);
+  // A second tap can arrive before the render that disables the control, so state is too late.
+  const isLocked = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsPending(true);
+    try {
+      await action(...args);
+      isLocked.current = isSingleUse;
+    } catch (error) {
+      isLocked.current = false;
+      if (onError) onError(error);
+      else showSnackbar({ text: SAVE_FAILED_MESSAGE, isError: true });
+    }
+    setIsPending(false);
+  }
+
+  return { run, isPending };
+}

@@ -1,0 +1,3 @@
+export function AddFoodScreen() {
+  return null;
+}

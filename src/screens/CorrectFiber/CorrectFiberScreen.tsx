@@ -1,0 +1,3 @@
+export function CorrectFiberScreen() {
+  return null;
+}

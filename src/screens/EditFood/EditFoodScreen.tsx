@@ -1,0 +1,3 @@
+export function EditFoodScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FoodDetailScreen() {
+  return null;
+}

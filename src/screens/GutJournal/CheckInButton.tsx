@@ -1,0 +1,3 @@
+export function CheckInButton(_props: { date: string }) {
+  return null;
+}

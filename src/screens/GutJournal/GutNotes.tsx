@@ -1,0 +1,3 @@
+export function GutNotes(_props: { date: string }) {
+  return null;
+}

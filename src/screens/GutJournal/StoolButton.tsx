@@ -1,0 +1,3 @@
+export function StoolButton(_props: { date: string }) {
+  return null;
+}
