@@ -1,8 +1,10 @@
-import { MAX_NAME_LENGTH } from "@understory/catalog";
+import { MAX_NAME_LENGTH, type Food } from "@understory/catalog";
 import { z } from "zod";
 
 import { instantSchema } from "./dates";
-import { computePortionFiberMg, portionSchema } from "./portion";
+import type { EntryContent } from "./entry";
+import { toGrams } from "./fiber";
+import { computePortionFiberMg, isFiberUnknown, portionSchema, resolveServing } from "./portion";
 
 export const MAX_INGREDIENT_COUNT = 50;
 
@@ -26,7 +28,51 @@ export const mealSchema = z.object({
 export type FoodPortion = z.infer<typeof foodPortionSchema>;
 export type Meal = z.infer<typeof mealSchema>;
 
+/** The user's foods with their corrections applied, by id. */
+export type FoodsById = ReadonlyMap<string, Food>;
+
 /** Returns the sum of the rounded ingredients, so that the rows shown add up to it. */
 export function computeMealFiberMg(items: readonly FoodPortion[]): number {
   return items.reduce((totalMg, item) => totalMg + computePortionFiberMg(item), 0);
+}
+
+/** Returns the fiber of `items` in grams, or `null` when every ingredient's fiber is unknown. */
+export function computeMealFiberG(items: readonly FoodPortion[]): number | null {
+  const isUnknown = items.length > 0 && items.every(isFiberUnknown);
+  return isUnknown ? null : toGrams(computeMealFiberMg(items));
+}
+
+/** Returns "fiber unknown for 2 ingredients", or `null` when every ingredient's fiber is known. */
+export function describeUnknownIngredients(items: readonly FoodPortion[]): string | null {
+  const unknownCount = items.filter(isFiberUnknown).length;
+  return unknownCount === 0 ? null : `fiber unknown for ${formatIngredientCount(unknownCount)}`;
+}
+
+export function formatIngredientCount(count: number): string {
+  return `${count} ${count === 1 ? "ingredient" : "ingredients"}`;
+}
+
+export function findIngredientFood({ foodId }: FoodPortion, foods: FoodsById): Food | null {
+  return (foodId === null ? null : foods.get(foodId)) ?? null;
+}
+
+/** Returns `item` with its food's current name and fiber. What `foods` lacks stays as it was. */
+export function resolveIngredient(item: FoodPortion, foods: FoodsById): FoodPortion {
+  const food = findIngredientFood(item, foods);
+  if (food === null) return item;
+  const serving = resolveServing(food, item.serving) ?? item.serving;
+  return { ...item, label: food.name, brand: food.brand, serving };
+}
+
+/** Returns a snapshot of one serving of `meal`. */
+export function createMealContent(meal: Meal): EntryContent {
+  return {
+    foodId: null,
+    mealId: meal.id,
+    label: meal.name,
+    brand: null,
+    serving: { label: "1 meal", grams: null, fiberG: computeMealFiberG(meal.items) },
+    count: 1,
+    ingredients: meal.items,
+  };
 }
