@@ -53,7 +53,8 @@ export function createDevEnvironment(
   }
 
   function changeSettings(changes: Partial<DevSettings>): void {
-    const needsRestart = "entitlement" in changes || "days" in changes;
+    const needsRestart =
+      "entitlement" in changes || "days" in changes || changes.database === "failing";
     updateState({
       settings: { ...state.settings, ...changes },
       launchCount: state.launchCount + (needsRestart ? 1 : 0),

@@ -8,6 +8,8 @@ export const previewTest = base.extend({
   page: async ({ page }, provide) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+    // Cuts off a development server's hot reload, so that an edit does not interrupt the test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
     await provide(page);
     expect(errors, "uncaught errors in the page").toEqual([]);
   },

@@ -1,0 +1,43 @@
+import * as Haptics from "expo-haptics";
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import { createPhoneServices } from "./createPhoneServices";
+
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-haptics");
+jest.mock("expo-linking");
+jest.mock("expo-sqlite", () => jest.requireActual("@test/native/mockSqlite"));
+jest.mock("react-native-vision-camera", () => jest.requireActual("@test/native/mockVisionCamera"));
+jest.mock("react-native-vision-camera-barcode-scanner", () =>
+  jest.requireActual("@test/native/mockVisionCamera"),
+);
+
+const services = createPhoneServices();
+
+it.each(["getPlans", "purchase", "restore", "getEntitlement"])(
+  "reports the store as unreachable from %s",
+  async (method) => {
+    await expect(services.billing[method]()).rejects.toThrow("unreachable");
+  },
+);
+
+it("opens the subscriptions page of its platform's store", async () => {
+  await services.links.openSubscriptionSettings();
+
+  expect(openURL).toHaveBeenCalledWith(
+    expect.stringContaining(Platform.OS === "ios" ? "apps.apple.com" : "play.google.com"),
+  );
+});
+
+it.each([
+  ["selection", "selectionAsync"],
+  ["impact", "impactAsync"],
+  ["success", "notificationAsync"],
+])("plays the %s haptic with %s", (kind, method) => {
+  Haptics[method].mockResolvedValue();
+
+  services.haptics.play(kind);
+
+  expect(Haptics[method]).toHaveBeenCalledTimes(1);
+});
