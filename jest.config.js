@@ -18,7 +18,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: ["src", "catalog", "dev", "test"].map((directory) => `<rootDir>/${directory}`),
+  roots: ["src", "catalog", "dev", "scripts", "test"].map((directory) => `<rootDir>/${directory}`),
   restoreMocks: true,
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
