@@ -17,3 +17,11 @@ export function hasProAccess(entitlement: Entitlement | null, now: Date): boolea
   if (!entitlement?.isPro) return false;
   return entitlement.expiresAt === null || now.getTime() < Date.parse(entitlement.expiresAt);
 }
+
+export type ProStatus = "free" | "trial" | "active" | "lapsed";
+
+export function getProStatus(entitlement: Entitlement | null, now: Date): ProStatus {
+  if (entitlement === null) return "free";
+  if (hasProAccess(entitlement, now)) return entitlement.inTrial ? "trial" : "active";
+  return entitlement.productId === null && entitlement.expiresAt === null ? "free" : "lapsed";
+}

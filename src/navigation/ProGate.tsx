@@ -1,5 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
 
 import { createRequiredContext } from "@/hooks/createRequiredContext";
 import { useProAccess } from "@/hooks/useProAccess";
@@ -12,7 +13,6 @@ interface PendingProAction {
 
 const [PendingProActionContext, usePendingProAction] =
   createRequiredContext<PendingProAction>("ProGateProvider");
-export { usePendingProAction };
 
 export function ProGateProvider({ children }: { children: ReactNode }) {
   const [pendingAction, setPendingAction] = useState<(() => void) | null>(null);
@@ -33,8 +33,26 @@ export function useProGate() {
     /** Runs `action` with Pro. Without it, opens the Paywall, which runs it after a purchase. */
     requirePro(action?: () => void) {
       if (isPro) return action?.();
+      Keyboard.dismiss();
       setPendingAction(action ?? null);
       navigation.navigate("Paywall");
     },
   };
+}
+
+/** Closes the Paywall and runs the pending action once Pro is granted, by any route. */
+export function useContinueWithPro() {
+  const navigation = useNavigation();
+  const { pendingAction, setPendingAction } = usePendingProAction();
+  const { isPro } = useProAccess();
+  const isFocused = useIsFocused();
+
+  const onGranted = useEffectEvent(() => {
+    navigation.goBack();
+    setPendingAction(null);
+    pendingAction?.();
+  });
+  useEffect(() => {
+    if (isPro && isFocused) onGranted();
+  }, [isPro, isFocused]);
 }
