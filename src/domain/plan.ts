@@ -1,22 +1,31 @@
 import { z } from "zod";
 
 import { addDays, countDaysBetween, localDateSchema, type LocalDate } from "./dates";
-import type { ProfileAnswers } from "./profile";
+import { formatGrams } from "./fiber";
+import type { Gender, ProfileAnswers } from "./profile";
 
-const OLDER_ADULT_AGE = 51;
-const PLANT_DIET_BONUS_G = 3;
-const MAX_TARGET_G = 40;
-const RANGE_BELOW_TARGET_G = 3;
-const RANGE_ABOVE_TARGET_G = 7;
+export const OLDER_ADULT_AGE = 51;
+export const PLANT_DIET_BONUS_G = 3;
+export const MAX_TARGET_G = 40;
+export const RANGE_BELOW_TARGET_G = 3;
+export const RANGE_ABOVE_TARGET_G = 7;
 const LOW_BASELINE_GAP_G = 8;
 const DEFAULT_RAMP_START_G = 12;
 const MIN_RAMP_START_G = 10;
 const DAYS_PER_WEEK = 7;
 export const RAMP_STEP_G = 2;
 
+/** The target before the diet's bonus, for ages below and from `OLDER_ADULT_AGE`. */
+export const BASE_TARGETS_G: Record<Gender, { younger: number; older: number }> = {
+  female: { younger: 25, older: 21 },
+  male: { younger: 38, older: 30 },
+  other: { younger: 28, older: 28 },
+  unstated: { younger: 28, older: 28 },
+};
+
 export const fiberPlanSchema = z.object({
   effectiveDate: localDateSchema,
-  targetG: z.number().positive(),
+  targetG: z.number().positive().max(MAX_TARGET_G),
   rangeLowG: z.number().positive(),
   rangeHighG: z.number().positive(),
   rampStartDate: localDateSchema.nullable(),
@@ -27,15 +36,10 @@ export type FiberPlan = z.infer<typeof fiberPlanSchema>;
 /** Every plan of a journal, oldest first. */
 export type PlanHistory = readonly [FiberPlan, ...FiberPlan[]];
 
-function getBaseTarget({ gender, age }: ProfileAnswers): number {
-  if (gender === "female") return age < OLDER_ADULT_AGE ? 25 : 21;
-  if (gender === "male") return age < OLDER_ADULT_AGE ? 38 : 30;
-  return 28;
-}
-
-function computeTarget(answers: ProfileAnswers): number {
-  const isPlantDiet = answers.diet === "vegetarian" || answers.diet === "vegan";
-  return Math.min(getBaseTarget(answers) + (isPlantDiet ? PLANT_DIET_BONUS_G : 0), MAX_TARGET_G);
+function computeTarget({ gender, age, diet }: ProfileAnswers): number {
+  const baseTargetG = BASE_TARGETS_G[gender][age < OLDER_ADULT_AGE ? "younger" : "older"];
+  const isPlantDiet = diet === "vegetarian" || diet === "vegan";
+  return Math.min(baseTargetG + (isPlantDiet ? PLANT_DIET_BONUS_G : 0), MAX_TARGET_G);
 }
 
 /** Returns the first goal of the ramp in grams, or `null` when no ramp applies. */
@@ -73,6 +77,15 @@ export function createPlan(
 /** Returns the plan in force on `date`. The first plan also covers the days before it. */
 export function getPlanForDate(plans: PlanHistory, date: LocalDate): FiberPlan {
   return plans.filter((plan) => plan.effectiveDate <= date).pop() ?? plans[0];
+}
+
+export function getNewestPlan(plans: PlanHistory): FiberPlan {
+  return plans[plans.length - 1] ?? plans[0];
+}
+
+/** Returns the range without its unit: "22–32". */
+export function formatRange({ rangeLowG, rangeHighG }: FiberPlan): string {
+  return `${formatGrams(rangeLowG)}–${formatGrams(rangeHighG)}`;
 }
 
 function countRampWeeks(rampStartDate: LocalDate, date: LocalDate): number {

@@ -1,0 +1,54 @@
+import { GoalsField } from "@/components/profile/GoalsField";
+import { PaceFields } from "@/components/profile/PaceFields";
+import { PersonalFields } from "@/components/profile/PersonalFields";
+import { Annotation } from "@/components/typography/Annotation";
+import { profileFormSchema, type ProfileFormValues } from "@/domain/profileForm";
+
+import { ContinueButton } from "./components/ContinueButton";
+import { Step } from "./components/Step";
+import type { OnboardingScreenProps } from "./routes";
+
+export function PersonalScreen({ navigation }: OnboardingScreenProps<"Personal">) {
+  const openGoals = () => navigation.navigate("Goals");
+  return (
+    <Step
+      stepNumber={1}
+      title="A little about you"
+      subtitle="Fiber needs vary with age, gender and diet."
+      footer={<ContinueButton fieldNames={["age", "gender", "diet"]} onContinue={openGoals} />}
+    >
+      <PersonalFields />
+      <Annotation align="center">your answers never leave this phone</Annotation>
+    </Step>
+  );
+}
+
+export function GoalsScreen({ navigation }: OnboardingScreenProps<"Goals">) {
+  const openPace = () => navigation.navigate("Pace");
+  return (
+    <Step
+      stepNumber={2}
+      title="What brings you here?"
+      subtitle="Pick as many as you like."
+      footer={<ContinueButton fieldNames={["goals"]} onContinue={openPace} />}
+    >
+      <GoalsField />
+      <Annotation align="center">these shape our notes, not your numbers</Annotation>
+    </Step>
+  );
+}
+
+export function PaceScreen({ navigation }: OnboardingScreenProps<"Pace">) {
+  const openPlan = (values: ProfileFormValues) =>
+    navigation.navigate("Plan", { answers: profileFormSchema.parse(values) });
+  return (
+    <Step
+      stepNumber={3}
+      title="Find your pace"
+      subtitle="A gut likes change to come slowly."
+      footer={<ContinueButton fieldNames={["gutSensitive", "baselineG"]} onContinue={openPlan} />}
+    >
+      <PaceFields />
+    </Step>
+  );
+}
