@@ -4,9 +4,15 @@ import { z } from "zod";
 import { instantSchema, localDateSchema } from "./dates";
 import { toGrams } from "./fiber";
 import { foodPortionSchema, MAX_INGREDIENT_COUNT, type FoodPortion } from "./meal";
-import { computePortionFiberMg, type Portion } from "./portion";
+import { computePortionFiberMg, roundToValidCount, type Portion } from "./portion";
 
 export const SLOTS = ["breakfast", "lunch", "dinner", "snack"] as const;
+export const SLOT_NAMES: Record<Slot, string> = {
+  breakfast: "Breakfast",
+  lunch: "Lunch",
+  dinner: "Dinner",
+  snack: "Snack",
+};
 export const UNNAMED_ENTRY_LABEL = "Manual entry";
 
 /** A snapshot: later changes to its food or meal do not reach it. */
@@ -54,6 +60,13 @@ export function createEntry(
 
 export function reviseEntry(entry: Entry, changes: Portion & Pick<Entry, "slot">): Entry {
   return { ...entry, ...changes, fiberMg: computePortionFiberMg(changes) };
+}
+
+/** Returns the foods in `entry`: itself, or a meal's ingredients scaled by the entry's count. */
+export function listEntryFoods(entry: Entry): FoodPortion[] {
+  const { foodId, label, brand, serving, count, ingredients } = entry;
+  if (ingredients.length === 0) return [{ foodId, label, brand, serving, count }];
+  return ingredients.map((item) => ({ ...item, count: roundToValidCount(item.count * count) }));
 }
 
 export function computeTotalG(entries: readonly Pick<Entry, "fiberMg">[]): number {

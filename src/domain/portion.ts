@@ -1,7 +1,7 @@
 import { servingSchema, type Food, type Serving } from "@understory/catalog";
 import { z } from "zod";
 
-import { formatGrams, roundToMilligrams } from "./fiber";
+import { formatGrams, roundToMilligrams, toGrams } from "./fiber";
 
 export const COUNT_STEP = 0.25;
 export const MIN_COUNT = 0.25;
@@ -13,6 +13,10 @@ export const portionSchema = z.object({
 });
 
 export type Portion = z.infer<typeof portionSchema>;
+
+export function roundToValidCount(count: number): number {
+  return Math.min(Math.max(Math.round(count / COUNT_STEP) * COUNT_STEP, MIN_COUNT), MAX_COUNT);
+}
 
 /** The serving of a food whose source names none. */
 export function createPlainServing(fiberG: number | null): Serving {
@@ -57,6 +61,13 @@ export function listServings(food: Food): [Serving, ...Serving[]] {
   return [first, ...others];
 }
 
+/** Returns `servings` with `serving` in place of the one that has its label, else first. */
+export function includeServing(servings: readonly Serving[], serving: Serving): Serving[] {
+  const hasSameLabel = ({ label }: Serving) => label === serving.label;
+  if (!servings.some(hasSameLabel)) return [serving, ...servings];
+  return servings.map((other) => (hasSameLabel(other) ? serving : other));
+}
+
 /** Returns `serving` with the current fiber value of `food`, or `null` when it has no such size. */
 export function resolveServing(food: Food, serving: Serving): Serving | null {
   const listedServing = listServings(food).find(({ label }) => label === serving.label);
@@ -72,6 +83,11 @@ export function computePortionFiberMg({ serving, count }: Portion): number {
 
 export function isFiberUnknown({ serving }: Pick<Portion, "serving">): boolean {
   return serving.fiberG === null;
+}
+
+/** Returns the fiber of `portion` in grams, or `null` when it is unknown. */
+export function computePortionFiberG(portion: Portion): number | null {
+  return isFiberUnknown(portion) ? null : toGrams(computePortionFiberMg(portion));
 }
 
 const QUARTER_GLYPHS = ["", "¼", "½", "¾"];

@@ -1,7 +1,13 @@
-import { foodSchema, servingSchema, type Food, type Serving } from "@understory/catalog";
+import { foodSchema, servingSchema, type Food } from "@understory/catalog";
 import { z } from "zod";
 
-import { getServingAmount, listServings, resolveServing, type Portion } from "./portion";
+import {
+  getServingAmount,
+  includeServing,
+  listServings,
+  resolveServing,
+  type Portion,
+} from "./portion";
 
 /** A food that the journal keeps: pinned, logged, scanned, corrected or the user's own. */
 export const savedFoodSchema = z.object({
@@ -29,14 +35,8 @@ export function createFoodRecord(food: Food): FoodRecord {
 /** Returns the food with the user's correction scaled to every serving whose size is known. */
 export function getCorrectedFood({ food, correction }: SavedFood): Food {
   if (correction === null) return food;
-  const isCorrected = (serving: Serving) => serving.label === correction.label;
   const amount = getServingAmount(food, correction);
-  if (amount === null) {
-    const servings = food.servings.some(isCorrected)
-      ? food.servings.map((serving) => (isCorrected(serving) ? correction : serving))
-      : [correction, ...food.servings];
-    return { ...food, servings };
-  }
+  if (amount === null) return { ...food, servings: includeServing(food.servings, correction) };
   return {
     ...food,
     fiberPer100g: (correction.fiberG / amount) * 100,

@@ -1,13 +1,18 @@
 import { useRef, useState } from "react";
 
 import { useShowSnackbar } from "@/components/feedback/Snackbar";
+import { UserFacingError } from "@/domain/UserFacingError";
 
 export const SAVE_FAILED_MESSAGE = "That didn't save. Nothing was lost, so please try again.";
+
+function getErrorMessage(error: unknown): string {
+  return error instanceof UserFacingError ? error.message : SAVE_FAILED_MESSAGE;
+}
 
 interface ActionOptions {
   /** Ignores calls after the first success. For a form that closes when it saves. */
   isSingleUse?: boolean;
-  /** Replaces the default, a snackbar with `SAVE_FAILED_MESSAGE`. */
+  /** Replaces the default, an error snackbar. */
   onError?(error: unknown): void;
 }
 
@@ -31,7 +36,7 @@ export function useAction<Args extends unknown[]>(
     } catch (error) {
       isLocked.current = false;
       if (onError) onError(error);
-      else showSnackbar({ text: SAVE_FAILED_MESSAGE, isError: true });
+      else showSnackbar({ text: getErrorMessage(error), isError: true });
     }
     setIsPending(false);
   }

@@ -1,8 +1,9 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import type { Food } from "@understory/catalog";
 
+import { loadDayOverview } from "@/db/repositories/dayOverview";
 import { deleteEntries, listEntries, saveEntries } from "@/db/repositories/entries";
 import { findFoodRecord, saveFood } from "@/db/repositories/foods";
-import { countStreakDays } from "@/db/repositories/streak";
 import { toLocalDate, type LocalDate } from "@/domain/dates";
 import {
   computeTotalG,
@@ -21,12 +22,19 @@ import { useProfile } from "./useProfile";
 import { useServices } from "./useServices";
 import { useStorage } from "./useStorage";
 
-export function useEntries(date: LocalDate) {
-  return useJournalQuery(["entries", date], (connection) => listEntries(connection, date));
+export function useEntries(date: LocalDate, isEnabled = true) {
+  return useJournalQuery(["entries", date], (connection) => listEntries(connection, date), {
+    enabled: isEnabled,
+  });
 }
 
-export function useStreak(today: LocalDate) {
-  return useJournalQuery(["streak", today], (connection) => countStreakDays(connection, today));
+/** Reads what Today shows. The last result stays while disabled and while another date loads. */
+export function useDayOverview(date: LocalDate, today: LocalDate, isEnabled: boolean) {
+  return useJournalQuery(
+    ["dayOverview", date, today],
+    (connection) => loadDayOverview(connection, date, today),
+    { enabled: isEnabled, placeholderData: keepPreviousData },
+  );
 }
 
 export interface LogRequest {

@@ -2,7 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 
-import { COUNT_STEP, formatCount, MAX_COUNT, MIN_COUNT } from "@/domain/portion";
+import { COUNT_STEP, formatCount, MAX_COUNT, MIN_COUNT, roundToValidCount } from "@/domain/portion";
 import { createStyleHook } from "@/theme/createStyleHook";
 import { RADIUS, SPACING } from "@/theme/tokens";
 
@@ -22,8 +22,7 @@ export function CountStepper({ subject, count, size = "regular", onChange }: Cou
   const styles = useStyles();
   const isSmall = size === "small";
   const variant = isSmall ? "plain" : "muted";
-  const changeCount = (delta: number) =>
-    onChange(Math.min(Math.max(count + delta, MIN_COUNT), MAX_COUNT));
+  const changeCount = (delta: number) => onChange(roundToValidCount(count + delta));
   return (
     <View style={[styles.stepper, isSmall ? styles.small : styles.regular]}>
       <IconButton

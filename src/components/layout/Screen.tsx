@@ -43,13 +43,15 @@ interface ScreenProps {
   header?: ReactNode;
   /** Docks at the bottom and stays above the keyboard. */
   footer?: ReactNode;
+  /** Covers the paper, under the header: the camera's picture. */
+  backdrop?: ReactNode;
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
   children: ReactNode;
 }
 
 /** Owns the paper background, the safe areas, the keyboard and the snackbar's position. */
-export function Screen({ header, footer, isTab = false, children }: ScreenProps) {
+export function Screen({ header, footer, backdrop, isTab = false, children }: ScreenProps) {
   const styles = useStyles();
   const { background } = useColors();
   const insets = useSafeAreaInsets();
@@ -61,6 +63,7 @@ export function Screen({ header, footer, isTab = false, children }: ScreenProps)
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={StyleSheet.absoluteFill}>
         <PaperTexture />
+        {backdrop}
       </View>
       {header ? <View style={styles.header}>{header}</View> : null}
       <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>

@@ -1,0 +1,13 @@
+import { ListCard } from "../layout/ListCard";
+
+import { SkeletonRow } from "./SkeletonRow";
+
+export function SkeletonCard() {
+  return (
+    <ListCard>
+      <SkeletonRow />
+      <SkeletonRow />
+      <SkeletonRow />
+    </ListCard>
+  );
+}
