@@ -5,25 +5,19 @@
 -- The version of the text analysis that built the index. It has at most one row.
 CREATE TABLE search_index_version (version text PRIMARY KEY);
 
--- Each food's index entry, which finds its postings again when the food changes or is deleted.
-CREATE TABLE search_entries (
-  food_id text COLLATE "C" PRIMARY KEY,
-  scope text COLLATE "C" NOT NULL,
-  document text COLLATE "C" NOT NULL,
-  terms text[] COLLATE "C" NOT NULL,
-  ranks integer[] NOT NULL
-);
-
--- A term's foods, best first. Each posting carries its document, so that one index-only scan
--- both tests the query's other terms and returns what the ranker needs.
-CREATE TABLE search_postings (
-  rank integer NOT NULL,
+-- A term's foods, in blocks of equal rank. `postings` has a line for each food: its id, a tab and
+-- its encoded document, so that one scan both tests the query's other terms and returns what the
+-- ranker needs. The storage parameter keeps a full block in its page, uncompressed.
+CREATE TABLE search_blocks (
   term text COLLATE "C" NOT NULL,
   scope text COLLATE "C" NOT NULL,
-  food_id text COLLATE "C" NOT NULL,
-  document text COLLATE "C" NOT NULL,
-  PRIMARY KEY (term, scope, rank, food_id) INCLUDE (document)
-);
+  rank integer NOT NULL,
+  import_id integer NOT NULL,
+  block_number integer NOT NULL,
+  posting_count integer NOT NULL,
+  postings text COLLATE "C" NOT NULL,
+  PRIMARY KEY (term, scope, rank, import_id, block_number)
+) WITH (toast_tuple_target = 8160);
 
 CREATE TABLE search_terms (
   scope text COLLATE "C" NOT NULL,
@@ -31,7 +25,7 @@ CREATE TABLE search_terms (
   document_count integer NOT NULL,
   -- Orders the completions of a prefix, lowest first.
   completion_rank integer NOT NULL,
-  PRIMARY KEY (scope, term) INCLUDE (document_count, completion_rank)
+  PRIMARY KEY (scope, term)
 );
 
 -- Finds terms from a misspelling. Rows outlive their terms, so readers join search_terms.
@@ -43,4 +37,4 @@ CREATE TABLE search_spellings (
 
 -- Down Migration
 
-DROP TABLE search_spellings, search_terms, search_postings, search_entries, search_index_version;
+DROP TABLE search_spellings, search_terms, search_blocks, search_index_version;

@@ -13,8 +13,11 @@ export type IndexEntry = {
 /** Increase this when a change gives the same food another entry, so that servers reindex. */
 export const INDEX_ENTRY_VERSION = 1;
 
-/** Keeps the order of the common foods, and every rank within a 32-bit integer. */
-const RANKS_PER_SCORE_UNIT = 2500;
+/**
+ * Generic ranks are fine enough to keep the order of the common foods. Product ranks are coarse,
+ * so that a store can pack the many postings of one rank together.
+ */
+const RANKS_PER_SCORE_UNIT: Record<Scope, number> = { generic: 2500, product: 2, restaurant: 20 };
 
 export function createIndexEntry(food: IndexedFood): IndexEntry {
   const document = createDocument(food);
@@ -26,7 +29,7 @@ export function createIndexEntry(food: IndexedFood): IndexEntry {
     // A term outside the name, such as "water" in "Tuna, canned in water", is a weaker match.
     const keywordCost = keywords.includes(term) ? 1 : 0;
     const termScore = chainTerms.includes(term) ? scoreMenuItem(document) : score - keywordCost;
-    return { term, rank: Math.round(-termScore * RANKS_PER_SCORE_UNIT) };
+    return { term, rank: Math.round(-termScore * RANKS_PER_SCORE_UNIT[scope]) };
   });
   return { scope, encodedDocument: encodeDocument(document), postings };
 }

@@ -35,15 +35,16 @@ const FIND_TERMS = `
   ) AS entry`;
 
 const SCAN_POSTINGS = `
-  SELECT DISTINCT food_id AS id, scan.scope, document AS "encodedDocument"
+  SELECT DISTINCT ON (1)
+    split_part(line, E'\\t', 1) AS id, scan.scope, split_part(line, E'\\t', 2) AS "encodedDocument"
   FROM json_to_recordset($1) AS scan (scope text, term text, patterns text[], "limit" integer),
   LATERAL (
-    SELECT * FROM (
-      SELECT food_id, document FROM search_postings
+    SELECT line FROM (
+      SELECT unnest(string_to_array(postings, E'\\n')) AS line FROM search_blocks
       WHERE term = scan.term AND scope = scan.scope
-      ORDER BY rank, food_id LIMIT ${MAX_POSTINGS_PER_SCAN}
+      ORDER BY rank, import_id, block_number LIMIT ${MAX_POSTINGS_PER_SCAN}
     ) AS posting
-    WHERE document LIKE ALL (scan.patterns) LIMIT scan."limit"
+    WHERE line LIKE ALL (scan.patterns) LIMIT scan."limit"
   ) AS candidate`;
 
 export function createPostgresStore(pool: pg.Pool): SearchStore {
