@@ -1,7 +1,22 @@
-import type pg from "pg";
+import pg from "pg";
 
-/** The number of rows that an import holds in memory at a time. */
-const BATCH_SIZE = 2000;
+// Both functions keep one query in flight, so that Node and PostgreSQL work at the same time.
+// That needs a client in pipeline mode, as `withClient` provides.
+
+/** The number of rows in one query, which bounds an import's memory. */
+const BATCH_SIZE = 1000;
+const IN_FAILED_TRANSACTION = "25P02";
+
+/** Sends a query whose result is awaited later, so its failure is not an unhandled rejection. */
+function sendQuery<Row extends pg.QueryResultRow>(
+  client: pg.ClientBase,
+  sql: string,
+  values?: unknown[],
+): Promise<pg.QueryResult<Row>> {
+  const result = client.query<Row>(sql, values);
+  result.catch(() => {});
+  return result;
+}
 
 /** Inserts `rows`, whose keys are column names, into `table`. Returns the row count. */
 export async function insertRows(
@@ -10,16 +25,31 @@ export async function insertRows(
   rows: AsyncIterable<object> | Iterable<object>,
 ): Promise<number> {
   const sql = `INSERT INTO ${table} SELECT * FROM jsonb_populate_recordset(NULL::${table}, $1)`;
+  let pendingInsert: Promise<unknown> | undefined;
   let batch: object[] = [];
   let rowCount = 0;
-  for await (const row of rows) {
-    rowCount += 1;
-    if (batch.push(row) === BATCH_SIZE) {
-      await client.query(sql, [JSON.stringify(batch)]);
-      batch = [];
-    }
+
+  async function flushBatch() {
+    const previousInsert = pendingInsert;
+    pendingInsert = sendQuery(client, sql, [JSON.stringify(batch)]);
+    batch = [];
+    await previousInsert;
   }
-  await client.query(sql, [JSON.stringify(batch)]);
+
+  try {
+    for await (const row of rows) {
+      rowCount += 1;
+      if (batch.push(row) === BATCH_SIZE) await flushBatch();
+    }
+  } catch (error) {
+    // A cursor behind `rows` fails too after an insert has failed. The insert has the cause.
+    if (error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION) {
+      await pendingInsert;
+    }
+    throw error;
+  }
+  await flushBatch();
+  await pendingInsert;
   return rowCount;
 }
 
@@ -29,10 +59,13 @@ export async function* selectRows<Row extends pg.QueryResultRow>(
   sql: string,
 ): AsyncGenerator<Row> {
   await client.query(`DECLARE selected_rows NO SCROLL CURSOR FOR ${sql}`);
-  let rows: Row[];
-  do {
-    ({ rows } = await client.query<Row>(`FETCH ${BATCH_SIZE} FROM selected_rows`));
-    yield* rows;
-  } while (rows.length === BATCH_SIZE);
+  const fetchBatch = () => sendQuery<Row>(client, `FETCH ${BATCH_SIZE} FROM selected_rows`);
+  let pendingFetch = fetchBatch();
+  for (;;) {
+    const { rows } = await pendingFetch;
+    if (rows.length === 0) break;
+    pendingFetch = fetchBatch();
+    for (const row of rows) yield row;
+  }
   await client.query("CLOSE selected_rows");
 }

@@ -34,3 +34,19 @@ export function mapRowToFood(row: FoodRow): Food {
     year: row.year,
   };
 }
+
+export function mapFoodToRow(food: Food): FoodRow {
+  return {
+    id: food.id,
+    source: food.source,
+    external_id: food.externalId,
+    barcode: food.barcode,
+    name: food.name,
+    brand: food.brand,
+    fiber_per_100g: food.fiberPer100g,
+    base_unit: food.baseUnit,
+    servings: food.servings,
+    publisher: food.publisher,
+    year: food.year,
+  };
+}

@@ -10,6 +10,8 @@ export async function withClient<Result>(
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Lets an import send its next query while PostgreSQL still works on the previous one.
+    pipeline: true,
   });
   // A lost connection also rejects the current or next query, which reports it.
   client.on("error", () => {});

@@ -3,6 +3,7 @@ import { readSr28Foods } from "@understory/catalog/usda";
 import type pg from "pg";
 import { hasPendingMigrations, migrateDatabase } from "../database/migrate.ts";
 import { withClient } from "../database/withClient.ts";
+import { SEARCH_INDEX_VERSION } from "../search/index.ts";
 import { runImport } from "./runImport.ts";
 import { stageRecords } from "./stageRecords.ts";
 
@@ -13,10 +14,10 @@ async function isReadOnly(client: pg.ClientBase): Promise<boolean> {
   return rowCount === 1;
 }
 
-/** Imports the foods that the phone bundles, unless the catalog has this version of them. */
+/** Imports the foods that the phone bundles, unless they and the search index are current. */
 async function importBaseFoods(client: pg.ClientBase, databaseUrl: string): Promise<void> {
   const foods = readSr28Foods();
-  const label = `sr28 ${hash("sha256", JSON.stringify(foods))}`;
+  const label = `sr28 ${hash("sha256", JSON.stringify([SEARCH_INDEX_VERSION, foods]))}`;
   const { rows } = await client.query<{ label: string }>(
     "SELECT label FROM imports WHERE label LIKE 'sr28 %' ORDER BY id DESC LIMIT 1",
   );

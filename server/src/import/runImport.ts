@@ -14,10 +14,13 @@ const BEGIN_IMPORT = `
   BEGIN;
   SET LOCAL statement_timeout = 0;
   SET LOCAL work_mem = '64MB';
+  SET LOCAL temp_buffers = '64MB';
   SET LOCAL jit = off;
   LOCK TABLE imports IN EXCLUSIVE MODE;
   CREATE TEMPORARY TABLE staged_records (LIKE food_records, unknown_fiber_reason text);
-  CREATE TEMPORARY TABLE affected_foods (food_id text COLLATE "C")`;
+  CREATE TEMPORARY TABLE affected_foods (id text COLLATE "C")`;
+
+const VACUUM_SEARCH_INDEX = "VACUUM (ANALYZE) search_postings, search_terms, search_spellings";
 
 interface ImportOptions {
   databaseUrl: string;
@@ -60,6 +63,10 @@ export function runImport(options: ImportOptions): Promise<ImportReport> {
     onProgress("Updating the search index", 0);
     await refreshSearchIndex(client);
     await client.query("COMMIT");
+
+    // Index-only scans need a current visibility map. Autovacuum catches up if this fails.
+    onProgress("Vacuuming", 0);
+    await client.query(VACUUM_SEARCH_INDEX).catch(() => {});
     return { ...report, unknownFiberCounts, ...foodCounts };
   });
 }

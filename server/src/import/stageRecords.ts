@@ -1,5 +1,6 @@
 import { hasKnownFiber } from "@understory/catalog";
 import { insertRows } from "../database/batches.ts";
+import { mapFoodToRow } from "../database/foodRow.ts";
 import type { ParsedRecord } from "./foodRecord.ts";
 import { assertHasRecords, countSkipped, type ImportContext } from "./importContext.ts";
 
@@ -15,12 +16,11 @@ export async function stageRecords(
         continue;
       }
       yield {
-        food_id: record.food.id,
+        ...mapFoodToRow(record.food),
         dataset: record.dataset,
         record_number: record.recordNumber ?? 0,
         revised_at: record.revisedAt,
         has_fiber: hasKnownFiber(record.food),
-        food: record.food,
         category: record.category,
         synonyms: record.synonyms ?? [],
         unknown_fiber_reason: record.unknownFiberReason,

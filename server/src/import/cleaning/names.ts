@@ -1,16 +1,22 @@
 import { formatFoodName, splitWords } from "@understory/catalog";
 import { decodeHTMLStrict } from "entities";
+import { memoize } from "./memoize.ts";
 
 /** Trademark signs, emoji, invisible characters, and the remains of a wrong encoding. */
 const DECORATION = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Cf}\p{Cs}\ufe0f\ufffd]/gu;
 const LEGAL_SUFFIX =
   /(?:,? +(?:inc|incorporated|l\.?l\.?c|ltd|limited|l\.?p|corp|corporation|gmbh|s\.?p\.?a|s\.?r\.?l|s\.?a\.?(?: de c\.?v)?)\.?)+$/i;
 const PLACEHOLDER = /^(?:n\/a|none|null|undefined|unknown|not a branded item|no brand)$/i;
-const MINOR_WORD = /(?<=[^,:-] )(?:And|For|In|Of|On|Or|The|With|Oz|Fl|Lb|Ml)(?= |$)/g;
+const MINOR_WORD = /(?<=[^,:-] )(?:And|For|From|In|Of|On|Or|The|With)(?: An?)?(?= )/g;
+const UNIT_AFTER_NUMBER = /(?<=\d ?)(?:Fl\.? Oz|Oz|Lbs?|Ml|Ct|Pk|Pcs?)\b/g;
+/** A short word without a vowel is an initialism, unless it is an abbreviation such as "Dr". */
+const INITIALISM =
+  /(?<![\p{L}'’])(?!Mc|(?:Dr|Jr|Mrs?|Ms|Mtn?|St)\b)[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,3}(?![\p{L}])/gu;
 
 /** Returns `text` without markup, decoration and the characters that PostgreSQL refuses. */
 export function cleanText(text: string): string {
   return decodeHTMLStrict(text)
+    .replaceAll('""', '"')
     .replace(DECORATION, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
@@ -20,16 +26,17 @@ export function cleanText(text: string): string {
 export function formatName(text: string): string {
   const cleaned = cleanText(text).replace(/^[-*.,:;|_ ]+(?!\d)|[-*,:;|_>& ]+$/g, "");
   if (PLACEHOLDER.test(cleaned) || !/[\p{L}\d]/u.test(cleaned)) return "";
-  return formatFoodName(cleaned)
+  return formatFoodName(cleaned.replace(/\bw\/o\b/gi, "without").replace(/\bw\/ ?/gi, "with "))
     .replace(/\bMc[a-z](?=[a-z]{2})/g, (start) => `Mc${start.charAt(2).toUpperCase()}`)
-    .replace(MINOR_WORD, (word) => word.toLowerCase());
+    .replace(MINOR_WORD, (word) => word.toLowerCase())
+    .replace(UNIT_AFTER_NUMBER, (unit) => unit.toLowerCase());
 }
 
 /** Returns a brand or company name without its legal form, or `null` when `text` holds none. */
-export function formatBrand(text: string): string | null {
+export const formatBrand = memoize((text: string): string | null => {
   const brand = formatName(cleanText(text).replace(LEGAL_SUFFIX, ""));
-  return brand || null;
-}
+  return brand.replace(INITIALISM, (word) => word.toUpperCase()) || null;
+});
 
 function getStems(text: string): string[] {
   return splitWords(text)
@@ -60,8 +67,9 @@ export function formatProductName(text: string, brand: string | null): string {
   }
 
   const [firstPart = "", ...otherParts] = parts;
-  const startsWithBrand = brand !== null && getStems(firstPart).join() === getStems(brand).join();
   // "Cheerios, Cereal" needs its brand to be recognized.
   const isSelfExplanatory = splitWords(otherParts.join(" ")).length > 1;
-  return formatName((startsWithBrand && isSelfExplanatory ? otherParts : parts).join(", "));
+  const canDropFirstPart =
+    isSelfExplanatory && brand !== null && getStems(firstPart).join() === getStems(brand).join();
+  return formatName((canDropFirstPart ? otherParts : parts).join(", "));
 }

@@ -1,4 +1,5 @@
 import { cleanText } from "./names.ts";
+import { memoize } from "./memoize.ts";
 
 const MAX_LABEL_LENGTH = 40;
 
@@ -23,11 +24,16 @@ const METRIC_AMOUNT =
   /(?<![\d/])\d*[.,]?\d+ ?(?:g|gr|grm|gm|gra?ms?|grammes?|mg|kg|ml|mlt|millilit(?:er|re)s?|cl|l|ltr|lit(?:er|re)s?)\b\.?/g;
 const FILLER =
   /\b(?:about|abt|approx(?:imately)?|aprox|null|none|amount|per serving|per container|serving size)\b\.?|^ ?(?:per|pour|par)\b|[~*]/g;
+/** What follows a slash repeats the measure in another unit or language. A lone "g" is a remnant. */
+const SECOND_MEASURE = /(?<=\p{L}\.?)(?: \/ .*| ?\/ ?\d.*| g *$)/u;
 const AMOUNT_AND_UNIT =
-  /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+)\.?[ -]*(?:of (?:an? |the )?)?(\p{L}.+)$/u;
+  /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+)\.?[ -]*(?:of (?:an? |the )?|one |per )?(\p{L}.+)$/u;
 
-const COUNTABLE_UNIT = /^(cup|piece|slice|package|packet|serving|cookie|chip|bar|scoop)s?\b/;
-const FRACTION_DENOMINATORS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 24];
+const COUNTABLE_UNIT =
+  /^(bar|chip|cookie|cracker|cup|cupcake|link|package|packet|piece|portion|scoop|serving|slice)s?(?=$|,)/;
+const KITCHEN_DENOMINATORS = [2, 3, 4];
+/** Publishers round or cut fractions to two decimals: 1/6 is 0.16 or 0.17. */
+const FRACTION_TOLERANCE = 0.045;
 
 /** The least and the most g or ml that one unit of any food can measure. */
 const UNIT_SIZE_RANGES: [unit: RegExp, minimum: number, maximum: number][] = [
@@ -37,21 +43,22 @@ const UNIT_SIZE_RANGES: [unit: RegExp, minimum: number, maximum: number][] = [
   [/^tsp$/, 0.2, 12],
 ];
 
-function normalizeLabel(text: string): string {
+const normalizeLabel = memoize((text: string): string => {
   const label = cleanText(text)
     .toLowerCase()
     .replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize("NFKC").replace("⁄", "/")}`)
     .replace(/\|.*|\([^)]*\)?/g, " ")
-    .replace(/(\d) ?\/ ?(\d+)(?:th|rd)?/g, "$1/$2")
+    .replace(/(\d) ?\/ ?(\d+)(?: ?(?:th|rd)\b)?/g, "$1/$2")
     .replace(/(\d),(\d)/g, "$1.$2")
     .replace(/(\d)(?=\p{L})/gu, "$1 ")
     .replace(METRIC_AMOUNT, " ")
     .replace(FILLER, " ")
+    .replace(SECOND_MEASURE, "")
     .replace(/ *[,;](?: *[,;])* */g, ", ")
     .replace(/^[-,/:= ]+|[-,./:=) ]+$/g, "")
     .replace(/ +/g, " ");
   return UNIT_SPELLINGS.reduce((result, [pattern, unit]) => result.replace(pattern, unit), label);
-}
+});
 
 /** Returns the value of "2", "0.5", "1/2" or "1 1/2". */
 function parseAmount(text: string): number {
@@ -68,11 +75,13 @@ function formatAmount(amount: number, unit: string): string {
 
   const whole = Math.floor(amount);
   const remainder = amount - whole;
-  for (const denominator of FRACTION_DENOMINATORS) {
+  // A share of a whole, such as 1/12 cake, can have any denominator.
+  const denominators =
+    whole === 0 ? [Math.round(1 / amount), ...KITCHEN_DENOMINATORS] : KITCHEN_DENOMINATORS;
+  for (const denominator of denominators) {
     const numerator = Math.round(remainder * denominator);
-    const isFamiliar = denominator <= 4 || (whole === 0 && (numerator === 1 || denominator === 8));
-    const isClose = Math.abs(numerator / denominator / remainder - 1) < 0.025;
-    if (isFamiliar && isClose && numerator < denominator) {
+    const isClose = Math.abs(numerator / denominator / remainder - 1) < FRACTION_TOLERANCE;
+    if (isClose && numerator < denominator) {
       return `${whole || ""} ${numerator}/${denominator}`.trim();
     }
   }

@@ -23,6 +23,11 @@ export interface CsvLayout<Column extends string> {
 export type CsvRow<Layout> =
   Layout extends CsvLayout<infer Column> ? Record<Column, string> : never;
 
+/** PostgreSQL's text type cannot hold the null character. */
+function cleanField(field = ""): string {
+  return (field.includes("\0") ? field.replaceAll("\0", "") : field).trim();
+}
+
 function findColumnIndexes<Column extends string>(
   fileName: string,
   header: string[],
@@ -77,7 +82,7 @@ export async function* readCsv<Column extends string>(
     } else if (fields.length === header.fieldCount) {
       lastRowError = undefined;
       const row = {} as Record<Column, string>;
-      for (const [column, index] of header.indexes) row[column] = fields[index]?.trim() ?? "";
+      for (const [column, index] of header.indexes) row[column] = cleanField(fields[index]);
       yield row;
     } else {
       lastRowError = new Error(

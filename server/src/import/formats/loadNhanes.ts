@@ -8,10 +8,10 @@ const NHANES_COLUMNS = { required: ["food_code", "report_count"] } as const;
 const FOOD_CODE_LENGTH = 8;
 
 const REPLACE_COUNTS = `
-  WITH removed AS (DELETE FROM report_counts RETURNING food_id)
-  INSERT INTO affected_foods SELECT food_id FROM removed;
-  INSERT INTO report_counts SELECT food_id, sum(report_count) FROM staged_counts GROUP BY food_id;
-  INSERT INTO affected_foods SELECT food_id FROM report_counts`;
+  WITH removed AS (DELETE FROM report_counts RETURNING id)
+  INSERT INTO affected_foods SELECT id FROM removed;
+  INSERT INTO report_counts SELECT id, sum(report_count) FROM staged_counts GROUP BY id;
+  INSERT INTO affected_foods SELECT id FROM report_counts`;
 
 /** Replaces the popularity counts with those in a CSV file of survey food codes. */
 export async function loadNhanes(context: ImportContext, path: string): Promise<void> {
@@ -23,7 +23,7 @@ export async function loadNhanes(context: ImportContext, path: string): Promise<
       const reportCount = parseInteger(row.report_count);
       if (foodId.length !== FOOD_CODE_LENGTH) countSkipped(report, "invalid food_code");
       else if (reportCount === null) countSkipped(report, "invalid report_count");
-      else yield { food_id: foodId, report_count: reportCount };
+      else yield { id: foodId, report_count: reportCount };
     }
   }
 

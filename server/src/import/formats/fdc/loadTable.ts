@@ -50,10 +50,8 @@ async function* readRows(archive: ZipArchive, name: FdcTableName, idColumns: str
   for await (const row of readCsv(archive.openEntry(`${name}.csv`), table)) {
     // Releases hold a few rows that belong to no food.
     if (row.fdc_id === "" || table.filter?.(row) === false) continue;
-    const values: Record<string, string | number | null> = {};
-    for (const [column, text] of Object.entries(row)) {
-      values[column] = idColumns.includes(column) ? parseInteger(text) : text.replaceAll("\0", "");
-    }
+    const values: Record<string, string | number | null> = { ...row };
+    for (const column of idColumns) values[column] = parseInteger(row[column] ?? "");
     if (values.fdc_id === null) {
       throw new Error(`${name}.csv has the fdc_id "${row.fdc_id}", which is not an integer`);
     }

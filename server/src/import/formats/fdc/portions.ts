@@ -18,18 +18,27 @@ const UNSPECIFIED_PORTION_CODE = "90000";
 /** Measures for the survey's interviewers, which nobody would log. */
 const INTERVIEW_MEASURE = /^Guideline amount|surface inch|yields?\b/i;
 
-/** Returns a label from the amount, unit and modifier, or from a survey portion's description. */
-function formatPortionLabel(portion: Portion, isSurvey: boolean): string {
-  if (isSurvey && portion.modifier === UNSPECIFIED_PORTION_CODE) return "1 serving";
-  if (isSurvey && INTERVIEW_MEASURE.test(portion.portion_description)) return "";
+/** Returns a survey portion's label: "1 6 oz container, NFS" is "1 container (6 oz)". */
+function formatSurveyLabel({ portion_description: description, modifier }: Portion): string {
+  if (modifier === UNSPECIFIED_PORTION_CODE) return "1 serving";
+  if (INTERVIEW_MEASURE.test(description)) return "";
+  return cleanText(description)
+    .replace(/,? \(?NFS\b\)?|,? NS as to .*/g, "")
+    .replace(/^1 ([\d.]+ (?:fl oz|oz|calorie)) (.+)/, "1 $2 ($1)")
+    .replace(/\bdia(?:meter)?\b/, "across");
+}
 
+/** Returns the label of an SR Legacy or Foundation portion, from its amount, unit and modifier. */
+function formatReferenceLabel(portion: Portion): string {
   const amount = parseNumber(portion.amount) || 1;
   const unit = portion.unit === "undetermined" ? "" : (portion.unit ?? "");
   const detail = portion.modifier || portion.portion_description;
   const measure = unit === "each" && detail ? detail : [unit, detail].filter(Boolean).join(", ");
-  const text = isSurvey ? portion.portion_description : measure && `${amount} ${measure}`;
-  return formatUsdaServingLabel(cleanText(text))
-    .replace(/ \(NFS\)|,? NS as to .*/, "")
+  return measure && formatUsdaServingLabel(cleanText(`${amount} ${measure}`));
+}
+
+function formatPortionLabel(portion: Portion, isSurvey: boolean): string {
+  return (isSurvey ? formatSurveyLabel(portion) : formatReferenceLabel(portion))
     .replace(/\bRACC\b/, "serving")
     .replace(/\btablespoons?\b/, "tbsp")
     .replace(/\bteaspoons?\b/, "tsp")

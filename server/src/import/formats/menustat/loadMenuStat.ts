@@ -7,16 +7,16 @@ import { MENUSTAT_COLUMNS, parseMenuItem } from "./menuItem.ts";
 /** A restaurant food's id starts with its chain, and its `revised_at` is the menu's year. */
 const FIND_NEWEST_MENUS = `
   CREATE TEMPORARY TABLE newest_menus AS
-  SELECT split_part(food_id, '/', 1) AS chain, max(revised_at) AS newest_year
+  SELECT split_part(id, '/', 1) AS chain, max(revised_at) AS newest_year
   FROM (
-    SELECT food_id, revised_at FROM staged_records
+    SELECT id, revised_at FROM staged_records
     UNION ALL
-    SELECT food_id, revised_at FROM food_records WHERE dataset = 'menuStat'
+    SELECT id, revised_at FROM food_records WHERE dataset = 'menuStat'
   ) AS items
   GROUP BY chain`;
 
 const IS_OUTDATED = `dataset = 'menuStat'
-  AND split_part(food_id, '/', 1) = chain AND revised_at < newest_year`;
+  AND split_part(id, '/', 1) = chain AND revised_at < newest_year`;
 
 async function* readRecords(file: InputFile) {
   for await (const item of readCsv(file, MENUSTAT_COLUMNS)) yield parseMenuItem(item);
@@ -30,9 +30,9 @@ export async function loadMenuStat(context: ImportContext, path: string): Promis
   await client.query(FIND_NEWEST_MENUS);
   await client.query(`
     WITH removed AS (
-      DELETE FROM food_records USING newest_menus WHERE ${IS_OUTDATED} RETURNING food_id
+      DELETE FROM food_records USING newest_menus WHERE ${IS_OUTDATED} RETURNING id
     )
-    INSERT INTO affected_foods SELECT food_id FROM removed`);
+    INSERT INTO affected_foods SELECT id FROM removed`);
 
   const { rowCount } = await client.query(
     `DELETE FROM staged_records USING newest_menus WHERE ${IS_OUTDATED}`,

@@ -10,6 +10,7 @@ import { parseInteger, parseNumber, roundToHundredths } from "../../cleaning/num
 import { createServing, createServingSize, type ServingSize } from "../../cleaning/servings.ts";
 import type { CsvRow } from "../../files/readCsv.ts";
 import type { ParsedRecord } from "../../foodRecord.ts";
+import { formatChainName } from "./chainNames.ts";
 
 export const MENUSTAT_COLUMNS = {
   required: ["restaurant", "item_name", "year", "dietary_fiber"],
@@ -84,11 +85,11 @@ function parseItemFiber(item: MenuItem, size: ServingSize | null): Fiber {
 function formatItemName(text: string): string {
   // The published file has lost its non-ASCII characters.
   const repaired = text.replace(/(?<=\d)\ufffd/g, "°").replace(/Entr\ufffde/g, "Entrée");
-  return formatName(repaired.replace(/\bw\/o\b/gi, "without").replace(/\bw\/ ?/gi, "with "));
+  return formatName(repaired);
 }
 
 export function parseMenuItem(item: MenuItem): ParsedRecord {
-  const chain = cleanText(item.restaurant);
+  const chain = formatChainName(item.restaurant);
   const name = formatItemName(item.item_name);
   const year = parseInteger(item.year);
   if (chain === "") return { skipReason: "no restaurant" };
