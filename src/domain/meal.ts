@@ -4,6 +4,7 @@ import { z } from "zod";
 import { instantSchema } from "./dates";
 import type { EntryContent } from "./entry";
 import { toGrams } from "./fiber";
+import { formatQuantity } from "./formatQuantity";
 import { computePortionFiberMg, isFiberUnknown, portionSchema, resolveServing } from "./portion";
 
 export const MAX_INGREDIENT_COUNT = 50;
@@ -45,21 +46,14 @@ export function computeMealFiberG(items: readonly FoodPortion[]): number | null 
 /** Returns "fiber unknown for 2 ingredients", or `null` when every ingredient's fiber is known. */
 export function describeUnknownIngredients(items: readonly FoodPortion[]): string | null {
   const unknownCount = items.filter(isFiberUnknown).length;
-  return unknownCount === 0 ? null : `fiber unknown for ${formatIngredientCount(unknownCount)}`;
-}
-
-export function formatIngredientCount(count: number): string {
-  return `${count} ${count === 1 ? "ingredient" : "ingredients"}`;
-}
-
-export function findIngredientFood({ foodId }: FoodPortion, foods: FoodsById): Food | null {
-  return (foodId === null ? null : foods.get(foodId)) ?? null;
+  if (unknownCount === 0) return null;
+  return `fiber unknown for ${formatQuantity(unknownCount, "ingredient")}`;
 }
 
 /** Returns `item` with its food's current name and fiber. What `foods` lacks stays as it was. */
 export function resolveIngredient(item: FoodPortion, foods: FoodsById): FoodPortion {
-  const food = findIngredientFood(item, foods);
-  if (food === null) return item;
+  const food = item.foodId === null ? undefined : foods.get(item.foodId);
+  if (!food) return item;
   const serving = resolveServing(food, item.serving) ?? item.serving;
   return { ...item, label: food.name, brand: food.brand, serving };
 }

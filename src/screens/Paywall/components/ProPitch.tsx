@@ -10,6 +10,7 @@ import { IconBadge } from "@/components/illustrations/IconBadge";
 import { Column, Row } from "@/components/layout/Stack";
 import { Annotation } from "@/components/typography/Annotation";
 import { Text } from "@/components/typography/Text";
+import { MIN_CHECK_IN_COUNT } from "@/domain/patterns";
 import { useIsCompact } from "@/theme/useIsCompact";
 
 const FEATURES: { icon: LucideIcon; text: string; note?: string }[] = [
@@ -18,7 +19,7 @@ const FEATURES: { icon: LucideIcon; text: string; note?: string }[] = [
   {
     icon: Search,
     text: "Food patterns before better and worse days",
-    note: "Patterns needs 14 check-in days",
+    note: `Patterns needs ${MIN_CHECK_IN_COUNT} check-in days`,
   },
   { icon: ChartNoAxesColumn, text: "Trends over a month and a year" },
   { icon: Flower2, text: "Tulip, pumpkin and Christmas tree" },

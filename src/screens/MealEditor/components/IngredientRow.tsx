@@ -1,0 +1,51 @@
+import { useWindowDimensions, View } from "react-native";
+
+import { CountStepper } from "@/components/forms/CountStepper";
+import { ListRow } from "@/components/layout/ListRow";
+import { getDeleteActionProps, SwipeToDelete } from "@/components/layout/SwipeToDelete";
+import { describeFiberAmount } from "@/components/typography/FiberAmount";
+import type { FoodPortion } from "@/domain/meal";
+import { computePortionFiberG, formatPortion } from "@/domain/portion";
+import { createStyleHook } from "@/theme/createStyleHook";
+import { SPACING } from "@/theme/tokens";
+
+/** Above this scale the name needs the row's whole width, so the stepper moves below it. */
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+interface IngredientRowProps {
+  item: FoodPortion;
+  onPress(): void;
+  onChangeCount(count: number): void;
+  onRemove(): void;
+}
+
+export function IngredientRow({ item, onPress, onChangeCount, onRemove }: IngredientRowProps) {
+  const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const fiber = describeFiberAmount(computePortionFiberG(item));
+  const stepper = (
+    <CountStepper size="small" subject={item.label} count={item.count} onChange={onChangeCount} />
+  );
+  return (
+    <SwipeToDelete onDelete={onRemove}>
+      <ListRow
+        label={`${item.label}, ${formatPortion(item)}, ${fiber}`}
+        title={item.label}
+        subtitle={`${item.serving.label} · ${fiber}`}
+        action={isStacked ? undefined : <View style={styles.inlineStepper}>{stepper}</View>}
+        onPress={onPress}
+        {...getDeleteActionProps(onRemove)}
+      />
+      {isStacked && <View style={styles.stackedStepper}>{stepper}</View>}
+    </SwipeToDelete>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  inlineStepper: { paddingVertical: SPACING.xs, paddingRight: SPACING.xxs },
+  stackedStepper: {
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+}));
