@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Food } from "@understory/catalog";
 
 import { findFoodRecord } from "@/db/repositories/foods";
@@ -6,8 +6,10 @@ import { createFoodRecord } from "@/domain/savedFood";
 import type { SearchScope } from "@/foods/FoodService";
 
 import { useJournalQuery } from "./useJournalQuery";
+import { useOfferUndo } from "./useOfferUndo";
 import { useStorage } from "./useStorage";
 
+const LOCAL_LIST_QUERY_KEY = "localFoodList";
 const REMOTE_CACHE_DURATION_MS = 5 * 60_000;
 
 /** The data is `null` when the journal holds no food with `id`. */
@@ -24,13 +26,28 @@ export function useFoodRecord(food: Food) {
   );
 }
 
+/** Returns a function that removes one of the user's foods and offers to restore it. */
+export function useRemoveFood() {
+  const { foodService } = useStorage();
+  const queryClient = useQueryClient();
+  const offerUndo = useOfferUndo();
+  return async (food: Food) => {
+    const { isPinned } = await foodService.getRecord(food);
+    await foodService.removeFood(food);
+    offerUndo(`Removed ${food.name}`, async () => {
+      await foodService.saveFood(food, { isPinned });
+      await queryClient.invalidateQueries({ queryKey: [LOCAL_LIST_QUERY_KEY] });
+    });
+  };
+}
+
 // The lists below are read again when `isEnabled` becomes true, and not after each write,
 // so that logging a row does not move it.
 
 export function useFoodSuggestions(scope: SearchScope, isEnabled: boolean) {
   const { foodService } = useStorage();
   return useQuery({
-    queryKey: ["foodSuggestions", scope],
+    queryKey: [LOCAL_LIST_QUERY_KEY, "suggestions", scope],
     queryFn: () => foodService.listSuggestions(scope),
     enabled: isEnabled,
   });
@@ -39,7 +56,7 @@ export function useFoodSuggestions(scope: SearchScope, isEnabled: boolean) {
 export function useLocalMatches(query: string, scope: SearchScope, isEnabled: boolean) {
   const { foodService } = useStorage();
   return useQuery({
-    queryKey: ["localMatches", scope, query],
+    queryKey: [LOCAL_LIST_QUERY_KEY, "matches", scope, query],
     queryFn: () => foodService.searchLocal(query, scope),
     enabled: isEnabled,
     placeholderData: keepPreviousData,

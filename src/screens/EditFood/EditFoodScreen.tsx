@@ -9,7 +9,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Text } from "@/components/typography/Text";
 import { createPlainServing, listServings } from "@/domain/portion";
 import { useAction } from "@/hooks/useAction";
-import { useOfferUndo } from "@/hooks/useOfferUndo";
+import { useRemoveFood } from "@/hooks/useFoods";
 import { useStorage } from "@/hooks/useStorage";
 import type { FoodPickerScreenProps } from "@/navigation/routes";
 import { useConfirmDiscard } from "@/navigation/useConfirmDiscard";
@@ -22,7 +22,7 @@ import { useManualFoodForm } from "../ManualEntry/useManualFoodForm";
 export function EditFoodScreen({ route, navigation }: FoodPickerScreenProps<"EditFood">) {
   const { food } = route.params;
   const { foodService } = useStorage();
-  const offerUndo = useOfferUndo();
+  const removeFood = useRemoveFood();
   const defaultValues = { name: food.name, fiberG: String(listServings(food)[0].fiberG ?? "") };
   const { control, handleSubmit } = useManualFoodForm(defaultValues, true);
   const { allowExit, discardDialog } = useConfirmDiscard(useFormState({ control }).isDirty);
@@ -37,9 +37,7 @@ export function EditFoodScreen({ route, navigation }: FoodPickerScreenProps<"Edi
   );
   const remove = useAction(
     async () => {
-      const { isPinned } = await foodService.getRecord(food);
-      await foodService.removeFood(food);
-      offerUndo(`Removed ${food.name}`, () => foodService.saveFood(food, { isPinned }));
+      await removeFood(food);
       allowExit();
       navigation.popTo("AddFood");
     },
