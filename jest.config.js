@@ -60,6 +60,8 @@ function createPhoneProject(platform, preset) {
 module.exports = {
   // A screen test renders the whole navigator, and the first one in a file also compiles it.
   testTimeout: 60_000,
+  // The default leaves one core free, which is half of a two-core CI machine.
+  ...(process.env.CI && { maxWorkers: "100%" }),
   projects: [
     {
       ...sharedOptions,

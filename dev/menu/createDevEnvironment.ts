@@ -14,7 +14,7 @@ import type { DevSettings } from "./devSettings";
 /** The services that a dev entry supplies. The environment adds the others. */
 export type PlatformServices = Omit<Services, "billing" | "clock" | "foodSource">;
 
-export interface DevState {
+interface DevState {
   settings: DevSettings;
   /** The app's React key. The app reads the store and the clock again when it changes. */
   launchCount: number;

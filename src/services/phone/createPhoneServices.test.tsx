@@ -1,17 +1,13 @@
+import "@test/native/mockNativeModules";
+
 import * as Haptics from "expo-haptics";
 import { openURL } from "expo-linking";
 import { Platform } from "react-native";
 
 import { createPhoneServices } from "./createPhoneServices";
 
-jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("expo-haptics");
 jest.mock("expo-linking");
-jest.mock("expo-sqlite", () => jest.requireActual("@test/native/mockSqlite"));
-jest.mock("react-native-vision-camera", () => jest.requireActual("@test/native/mockVisionCamera"));
-jest.mock("react-native-vision-camera-barcode-scanner", () =>
-  jest.requireActual("@test/native/mockVisionCamera"),
-);
 
 const services = createPhoneServices();
 

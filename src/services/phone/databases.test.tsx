@@ -1,3 +1,5 @@
+import "@test/native/mockNativeModules";
+
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabaseAsync } from "expo-sqlite";
 
@@ -5,8 +7,6 @@ import { version } from "@assets/catalog/version.json";
 import { mockCatalogAsset } from "@test/native/mockCatalogAsset";
 
 import { openBundledCatalog } from "./databases";
-
-jest.mock("expo-sqlite", () => jest.requireActual("@test/native/mockSqlite"));
 
 const CATALOG_NAME = `catalog-${version}.db`;
 const directory = new Directory(Paths.document, "SQLite");

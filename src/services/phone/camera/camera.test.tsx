@@ -1,13 +1,10 @@
+import "@test/native/mockNativeModules";
+
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { getDefaultCameraDevice, VisionCamera } from "react-native-vision-camera";
 
 import { camera } from "./camera";
-
-jest.mock("react-native-vision-camera", () => jest.requireActual("@test/native/mockVisionCamera"));
-jest.mock("react-native-vision-camera-barcode-scanner", () =>
-  jest.requireActual("@test/native/mockVisionCamera"),
-);
 
 async function renderViewfinder(device, props = {}) {
   getDefaultCameraDevice.mockImplementation(async () => {
