@@ -30,7 +30,7 @@ export const profileFormSchema = z.object({
     unit: "years",
     blankMessage: "Enter your age.",
   }),
-  gender: createRequiredChoiceSchema(gender, "Choose one of the genders."),
+  gender: createRequiredChoiceSchema(gender, "Choose the answer that fits best."),
   diet: createRequiredChoiceSchema(diet, "Choose the closest diet."),
   goals,
   gutSensitive: createRequiredChoiceSchema(gutSensitive, "Choose the closer answer."),

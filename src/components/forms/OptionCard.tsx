@@ -10,6 +10,7 @@ import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../illustrations/Icon";
 import { IconBadge } from "../illustrations/IconBadge";
 import { getCardStyle } from "../layout/Card";
+import { getSelectedCardStyle } from "../layout/selectedCardStyle";
 import { Column } from "../layout/Stack";
 import { Text } from "../typography/Text";
 
@@ -66,11 +67,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
     minHeight: 68,
   },
-  selectedCard: {
-    borderColor: colors.primary,
-    backgroundColor: colors.primaryContainer,
-    boxShadow: `0 0 0 1px ${colors.primary}`,
-  },
+  selectedCard: getSelectedCardStyle(colors),
   mark: {
     width: 24,
     height: 24,

@@ -49,7 +49,7 @@ export function PaceFields() {
           />
         </Field>
         <Text variant="caption" color="textMuted">
-          A rough guess is fine: many adults eat about 15 g. Not sure? Leave it blank.
+          A rough guess is fine: many adults eat about 15&nbsp;g. Not sure? Leave it blank.
         </Text>
       </Column>
     </Column>

@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions } from "react-native";
 
 import { DIETS, GENDERS } from "@/domain/profile";
 
@@ -9,6 +9,9 @@ import { Column, Row } from "../layout/Stack";
 
 import { DIET_LABELS, GENDER_LABELS } from "./profileLabels";
 import { useProfileField } from "./useProfileForm";
+
+/** Two chips share a row until large text needs the whole width for one. */
+const MIN_CHIP_WIDTH = 110;
 
 interface ChoiceFieldProps<Value extends string> {
   label: string;
@@ -23,6 +26,7 @@ function ChoiceField<Value extends string>({
   optionLabels,
   field,
 }: ChoiceFieldProps<Value>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Field label={label} error={field.error}>
       <Row role="radiogroup" aria-label={label} gap="xs" align="stretch" isWrapping>
@@ -33,7 +37,7 @@ function ChoiceField<Value extends string>({
             text={optionLabels[option]}
             isSelected={option === field.value}
             hasCheckMark
-            style={styles.chip}
+            style={[styles.chip, { minWidth: MIN_CHIP_WIDTH * fontScale }]}
             onPress={() => {
               Keyboard.dismiss();
               field.setValue(option);
@@ -69,6 +73,5 @@ export function PersonalFields() {
 }
 
 const styles = StyleSheet.create({
-  // Two chips share a row, and one whose text is too wide for that takes the whole row.
-  chip: { flexGrow: 1, minWidth: "48%", minHeight: 48, paddingHorizontal: 8 },
+  chip: { flexGrow: 1, flexBasis: "40%", minHeight: 48, paddingHorizontal: 8 },
 });

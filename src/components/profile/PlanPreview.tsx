@@ -31,7 +31,7 @@ interface PlanPreviewProps {
 function describePace(plan: FiberPlan, isRamping: boolean, isGutSensitive: boolean): string {
   if (!isRamping) return "Anywhere in your range is a good day. There's no need to hit it exactly.";
   const reason = isGutSensitive ? "Your gut is sensitive" : "Your gut needs time to adjust";
-  return `${reason}, so we add ${RAMP_STEP_G} g each week until you reach ${formatGrams(plan.targetG)} g.`;
+  return `${reason}, so we add ${RAMP_STEP_G}\u00A0g each week until you reach ${formatGrams(plan.targetG)}\u00A0g.`;
 }
 
 /** The range, goal and ramp of `plan` on its effective date. */

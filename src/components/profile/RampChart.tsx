@@ -21,7 +21,9 @@ function sampleIndexes(length: number, maxCount: number): number[] {
 /** `weeklyGoalsG` starts with this week's goal and has at least two values. */
 export function RampChart({ weeklyGoalsG }: { weeklyGoalsG: number[] }) {
   const styles = useStyles();
-  const weekIndexes = sampleIndexes(weeklyGoalsG.length, useIsCompact() ? 5 : 8);
+  // The label of a two-digit week needs a wider column.
+  const regularBarCount = weeklyGoalsG.length < 10 ? 8 : 6;
+  const weekIndexes = sampleIndexes(weeklyGoalsG.length, useIsCompact() ? 5 : regularBarCount);
   const targetG = Math.max(...weeklyGoalsG);
   return (
     <Row

@@ -6,6 +6,7 @@ import { BLANK_PROFILE_FORM } from "@/domain/profileForm";
 
 import { PlanScreen } from "./PlanScreen";
 import { GoalsScreen, PaceScreen, PersonalScreen } from "./QuestionScreens";
+import { RestoreScreen } from "./RestoreScreen";
 import type { OnboardingRoutes } from "./routes";
 import { WelcomeScreen } from "./WelcomeScreen";
 
@@ -18,6 +19,7 @@ export function OnboardingFlow() {
     <FormProvider {...form}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Personal" component={PersonalScreen} />
         <Stack.Screen name="Goals" component={GoalsScreen} />
         <Stack.Screen name="Pace" component={PaceScreen} />

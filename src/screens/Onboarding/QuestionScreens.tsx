@@ -1,7 +1,13 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { Character } from "@/components/illustrations/Character";
+import { Column } from "@/components/layout/Stack";
 import { GoalsField } from "@/components/profile/GoalsField";
 import { PaceFields } from "@/components/profile/PaceFields";
 import { PersonalFields } from "@/components/profile/PersonalFields";
 import { Annotation } from "@/components/typography/Annotation";
+import { FREE_CHARACTER_ID, HEALTH_GOALS } from "@/domain/profile";
 import { profileFormSchema, type ProfileFormValues } from "@/domain/profileForm";
 
 import { ContinueButton } from "./components/ContinueButton";
@@ -24,6 +30,7 @@ export function PersonalScreen({ navigation }: OnboardingScreenProps<"Personal">
 }
 
 export function GoalsScreen({ navigation }: OnboardingScreenProps<"Goals">) {
+  const goals = useWatch<ProfileFormValues, "goals">({ name: "goals" });
   const openPace = () => navigation.navigate("Pace");
   return (
     <Step
@@ -33,7 +40,10 @@ export function GoalsScreen({ navigation }: OnboardingScreenProps<"Goals">) {
       footer={<ContinueButton fieldNames={["goals"]} onContinue={openPace} />}
     >
       <GoalsField />
-      <Annotation align="center">these shape our notes, not your numbers</Annotation>
+      <Column align="center" style={styles.illustration}>
+        <Character id={FREE_CHARACTER_ID} size={170} fill={goals.length / HEALTH_GOALS.length} />
+        <Annotation align="center">they shape notes, not numbers</Annotation>
+      </Column>
     </Step>
   );
 }
@@ -52,3 +62,7 @@ export function PaceScreen({ navigation }: OnboardingScreenProps<"Pace">) {
     </Step>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { marginVertical: "auto" },
+});

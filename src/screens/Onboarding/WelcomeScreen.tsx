@@ -32,6 +32,12 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<"Welcome">) 
       footer={
         <Column>
           <Button label="Find my fiber range" onPress={() => navigation.navigate("Personal")} />
+          <Button
+            label="Restore a backup"
+            variant="plain"
+            size="small"
+            onPress={() => navigation.navigate("Restore")}
+          />
         </Column>
       }
     >

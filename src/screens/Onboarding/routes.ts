@@ -4,6 +4,7 @@ import type { ProfileAnswers } from "@/domain/profile";
 
 export type OnboardingRoutes = {
   Welcome: undefined;
+  Restore: undefined;
   Personal: undefined;
   Goals: undefined;
   Pace: undefined;

@@ -52,7 +52,7 @@ export function Step({ stepNumber, title, subtitle, footer, children }: StepProp
   const styles = useStyles();
   return (
     <Screen header={<StepHeader stepNumber={stepNumber} />} footer={footer}>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Column gap="xxs">
           <Text variant="title" role="heading">
             {title}
