@@ -74,7 +74,9 @@ it("keeps unknown fiber distinct from 0 g", () => {
 it.each([
   ["1 cup", 1, "1 cup"],
   ["1 cup", 0.5, "½ cup"],
-  ["1 slice", 2, "2 × 1 slice"],
+  ["1 slice", 2, "2 slices"],
+  ["1 oz", 1.5, "1½ oz"],
+  ["1 peach", 2, "2 × 1 peach"],
   ["½ cup", 1.5, "1½ × ½ cup"],
   ["1 cup (240 ml)", 0.25, "¼ × 1 cup (240 ml)"],
 ])("formats %s counted %d times as %s", (label, count, expected) => {

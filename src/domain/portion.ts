@@ -98,10 +98,15 @@ export function formatCount(count: number): string {
   return `${wholePart || ""}${QUARTER_GLYPHS[(count - wholePart) / COUNT_STEP]}`;
 }
 
-/** Returns "1 cup" for one serving, "½ cup" for part of a single unit, else "2 × 1 cup". */
+const PLURALIZED_UNITS = /^(cup|slice|piece|serving|meal|bar|container|packet|bowl|cookie)$/;
+const INVARIANT_UNITS = /^(oz|fl oz|tbsp|tsp|small|medium|large)$/;
+
+/** Returns "1 cup", "½ cup" or "2 cups", and "2 × ½ cup" where the label has no simple plural. */
 export function formatPortion({ serving, count }: Portion): string {
   if (count === 1) return serving.label;
-  const unit = /^1 (\D+)$/.exec(serving.label)?.[1];
-  if (count < 1 && unit !== undefined) return `${formatCount(count)} ${unit}`;
-  return `${formatCount(count)} × ${serving.label}`;
+  const countText = formatCount(count);
+  const unit = /^1 (\D+)$/.exec(serving.label)?.[1] ?? "";
+  if (count > 1 && PLURALIZED_UNITS.test(unit)) return `${countText} ${unit}s`;
+  if ((count < 1 && unit !== "") || INVARIANT_UNITS.test(unit)) return `${countText} ${unit}`;
+  return `${countText} × ${serving.label}`;
 }

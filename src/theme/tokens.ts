@@ -1,5 +1,7 @@
 const LIGHT_COLORS = {
   background: "#F6EEDD",
+  /** The average of `background` under the paper texture. */
+  paper: "#F2EAD9",
   surface: "#FFFAEF",
   surfaceMuted: "#E7DABD",
   border: "#DDCFB2",
@@ -30,6 +32,7 @@ export type ColorScheme = "light" | "dark";
 
 const DARK_COLORS: Colors = {
   background: "#1E1B15",
+  paper: "#1E1B15",
   surface: "#2A251C",
   surfaceMuted: "#383124",
   border: "#4A4130",

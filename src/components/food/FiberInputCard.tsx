@@ -1,6 +1,7 @@
 import { TextInput, View } from "react-native";
 
 import { createStyleHook } from "@/theme/createStyleHook";
+import { useColors } from "@/theme/ThemeProvider";
 import { FONTS, SPACING } from "@/theme/tokens";
 
 import { ErrorText } from "../forms/Field";
@@ -23,6 +24,7 @@ interface FiberInputCardProps {
 /** The large field for grams of fiber. */
 export function FiberInputCard({ title = "Fiber", error, ...inputProps }: FiberInputCardProps) {
   const styles = useStyles();
+  const colors = useColors();
   const inputTheme = useInputTheme();
   const width = Math.max(inputProps.value.length, 2) * CHARACTER_WIDTH + SPACING.md;
   return (
@@ -39,6 +41,7 @@ export function FiberInputCard({ title = "Fiber", error, ...inputProps }: FiberI
           selectTextOnFocus
           style={[styles.input, { width }]}
           {...inputTheme}
+          placeholderTextColor={colors.border}
           {...inputProps}
         />
         <Text variant="heading" color="textMuted" style={styles.unit}>

@@ -7,5 +7,5 @@ export function PaperTexture() {
 }
 
 const styles = StyleSheet.create({
-  texture: { position: "absolute", width: "100%", height: "100%" },
+  texture: { position: "absolute", width: "100%", height: "100%", opacity: 0.65 },
 });

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/theme/createStyleHook";
@@ -17,16 +18,18 @@ interface DialogProps {
 export function Dialog({ title, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+  // The modal itself does not animate: iOS ignores a screen's dismissal during a modal's transition.
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View
+      <Animated.View
+        entering={FadeIn.duration(160)}
         style={[
           styles.scrim,
           { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.sm) },
@@ -44,7 +47,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps) {
           </Text>
           {children}
         </ScrollView>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

@@ -53,7 +53,7 @@ interface ScreenProps {
 /** Owns the paper background, the safe areas, the keyboard and the snackbar's position. */
 export function Screen({ header, footer, backdrop, isTab = false, children }: ScreenProps) {
   const styles = useStyles();
-  const { background } = useColors();
+  const { paper } = useColors();
   const insets = useSafeAreaInsets();
   const isInNavigator = use(NavigationContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -79,8 +79,8 @@ export function Screen({ header, footer, backdrop, isTab = false, children }: Sc
         >
           {footer ? (
             <LinearGradient
-              colors={[`${background}00`, `${background}F2`, background]}
-              locations={[0, 0.3, 1]}
+              colors={[`${paper}00`, `${paper}FA`, paper]}
+              locations={[0, 0.25, 1]}
               style={styles.shading}
             />
           ) : null}

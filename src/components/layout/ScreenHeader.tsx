@@ -39,7 +39,9 @@ export function ScreenHeader({ title, exit, onExit, trailing }: ScreenHeaderProp
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing || <View style={styles.spacer} />}
+      </View>
     </Row>
   );
 }
@@ -47,5 +49,6 @@ export function ScreenHeader({ title, exit, onExit, trailing }: ScreenHeaderProp
 const styles = StyleSheet.create({
   side: { flexGrow: 1, flexDirection: "row", minWidth: TOUCH_TARGET },
   trailing: { justifyContent: "flex-end", gap: 8 },
+  spacer: { width: TOUCH_TARGET },
   title: { flexShrink: 1 },
 });

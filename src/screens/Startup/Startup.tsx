@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 
+import { SheetProvider } from "@/components/layout/SheetProvider";
 import { ProAccessProvider } from "@/hooks/useProAccess";
 import { ProfileContext, useLaunchState } from "@/hooks/useProfile";
 import { StorageContext, useOpenStorage } from "@/hooks/useStorage";
@@ -36,9 +36,9 @@ function JournalRoot() {
       <ProAccessProvider entitlement={data.entitlement}>
         <ProGateProvider>
           <NavigationRoot>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <RootNavigator />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </NavigationRoot>
         </ProGateProvider>
       </ProAccessProvider>

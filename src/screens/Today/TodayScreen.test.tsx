@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildEntry, buildPlan, TODAY } from "@test/helpers/builders";
+import { buildEntry, buildFood, buildPlan, TODAY } from "@test/helpers/builders";
 import { failNextWrite } from "@test/helpers/databases";
 import { getCharacter } from "@test/helpers/foodLogging";
 import {
@@ -68,6 +68,17 @@ describe("entries", () => {
 
     expect(getCharacter("5 of 25 g")).toBeOnTheScreen();
     expect(await app.readTable("entries")).toHaveLength(4);
+  });
+
+  it("repeats an entry with the fiber value corrected since", async () => {
+    const food = buildFood();
+    const correction = { ...food.servings[0], fiberG: 9 };
+    const entries = [buildEntry({ date: YESTERDAY, foodId: food.id })];
+    await renderApp({ records: { entries, foods: [{ food, correction, isPinned: false }] } });
+
+    await pressButton(/^Repeat yesterday's lunch/);
+
+    expect(getCharacter("9 of 25 g")).toBeOnTheScreen();
   });
 
   it("opens Add Food on the slot whose plus button was pressed", async () => {

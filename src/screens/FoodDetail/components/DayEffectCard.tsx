@@ -16,6 +16,7 @@ import { useEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useNow";
 import { useShownCharacterId } from "@/hooks/useProAccess";
 import { useDayPlan } from "@/hooks/useProfile";
+import { SPACING } from "@/theme/tokens";
 import { useIsCompact } from "@/theme/useIsCompact";
 
 interface DayEffectCardProps {
@@ -43,7 +44,7 @@ export function DayEffectCard({ date, portion, editedEntryId }: DayEffectCardPro
 
   return (
     <Card hasTape>
-      <Row gap="xs">
+      <Row gap="xs" style={{ marginBottom: SPACING.xxs }}>
         <Column isFlexible gap="xxs">
           <FiberAmount size="display" grams={fiberG} />
           <Annotation rotationDegrees={0}>

@@ -31,8 +31,8 @@ export function DayPage({ overview, isToday, onAddToSlot }: DayPageProps) {
   return (
     <>
       <DayProgress date={date} isToday={isToday} totalG={computeTotalG(entries)} />
+      <GutNotes date={date} />
       <Column key={date} gap="xxs">
-        <GutNotes date={date} />
         {sections.length === 0 && (
           <Column style={{ marginTop: SPACING.sm }}>
             <EmptyState

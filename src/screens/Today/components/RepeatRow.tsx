@@ -3,12 +3,13 @@ import Repeat from "lucide-react-native/icons/repeat-2";
 import { Touchable } from "@/components/buttons/Touchable";
 import { Icon } from "@/components/illustrations/Icon";
 import { Column } from "@/components/layout/Stack";
-import { FiberAmount } from "@/components/typography/FiberAmount";
+import { describeFiberAmount, FiberAmount } from "@/components/typography/FiberAmount";
 import { Text } from "@/components/typography/Text";
 import type { LocalDate } from "@/domain/dates";
-import { computeTotalG, type Entry, type Slot } from "@/domain/entry";
-import { isFiberUnknown } from "@/domain/portion";
+import type { Entry, Slot } from "@/domain/entry";
+import { computeMealFiberG, resolveIngredient } from "@/domain/meal";
 import { useLogEntries } from "@/hooks/useEntries";
+import { useIngredientFoods } from "@/hooks/useMeals";
 import { useQuickAdd } from "@/hooks/useQuickAdd";
 import { createStyleHook } from "@/theme/createStyleHook";
 import { RADIUS, SPACING } from "@/theme/tokens";
@@ -24,13 +25,19 @@ interface RepeatRowProps {
 export function RepeatRow({ date, slot, isToday, previousEntries }: RepeatRowProps) {
   const styles = useStyles();
   const logEntries = useLogEntries();
-  const { add } = useQuickAdd((onUndone) =>
-    logEntries({ date, slot, contents: previousEntries, onUndone }),
-  );
+  // The new entries take the user's corrections since the previous day.
+  const foods = useIngredientFoods(previousEntries);
+  const contents = previousEntries.map((entry) => resolveIngredient(entry, foods));
+  const fiberG = computeMealFiberG(contents);
+  const { add } = useQuickAdd((onUndone) => logEntries({ date, slot, contents, onUndone }));
   const title = isToday ? `Repeat yesterday's ${slot}` : `Repeat the previous day's ${slot}`;
-  const names = previousEntries.map(({ label }) => label).join(" · ");
+  const names = contents.map(({ label }) => label).join(" · ");
   return (
-    <Touchable label={`${title}: ${names}`} onPress={add} style={styles.row}>
+    <Touchable
+      label={`${title}: ${names}, ${describeFiberAmount(fiberG)}`}
+      onPress={add}
+      style={styles.row}
+    >
       <Icon icon={Repeat} color="primary" />
       <Column isFlexible>
         <Text variant="label" weight="bold" color="primary">
@@ -40,9 +47,7 @@ export function RepeatRow({ date, slot, isToday, previousEntries }: RepeatRowPro
           {names}
         </Text>
       </Column>
-      <FiberAmount
-        grams={previousEntries.every(isFiberUnknown) ? null : computeTotalG(previousEntries)}
-      />
+      <FiberAmount grams={fiberG} />
     </Touchable>
   );
 }

@@ -94,6 +94,6 @@ export function SlotSection({
 }
 
 const styles = StyleSheet.create({
-  actions: { marginLeft: -SPACING.xs, marginRight: -SPACING.sm },
+  actions: { marginLeft: -SPACING.xs, marginRight: -SPACING.xs },
   lock: { position: "absolute", top: 5, right: 2, pointerEvents: "none" },
 });
