@@ -14,6 +14,7 @@ for (const [text, expected] of [
   ["Beans In A Sauce With Sage, 15 Oz", "Beans in a Sauce with Sage, 15 oz"],
   ["Oat Bar® 🌾 &amp; nuts", "Oat Bar & nuts"],
   ["1,000 SEED LOAF", "1,000 Seed Loaf"],
+  ["<b>Oat bar</b>", "Oat bar"],
   ["-", ""],
 ]) {
   it(`formats the name "${text}" as "${expected}"`, () => {

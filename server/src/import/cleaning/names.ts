@@ -4,6 +4,7 @@ import { memoize } from "./memoize.ts";
 
 /** Trademark signs, emoji, invisible characters, and the remains of a wrong encoding. */
 const DECORATION = /[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Cf}\p{Cs}\ufe0f\ufffd]/gu;
+const HTML_TAG = /<\/?[a-z]+ ?\/?>/gi;
 const LEGAL_SUFFIX =
   /(?:,? +(?:inc|incorporated|l\.?l\.?c|ltd|limited|l\.?p|corp|corporation|gmbh|s\.?p\.?a|s\.?r\.?l|s\.?a\.?(?: de c\.?v)?)\.?)+$/i;
 const PLACEHOLDER = /^(?:n\/a|none|null|undefined|unknown|not a branded item|no brand)$/i;
@@ -17,6 +18,7 @@ const INITIALISM =
 export function cleanText(text: string): string {
   return decodeHTMLStrict(text)
     .replaceAll('""', '"')
+    .replace(HTML_TAG, " ")
     .replace(DECORATION, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();

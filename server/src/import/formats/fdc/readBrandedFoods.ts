@@ -33,7 +33,7 @@ const BASE_UNITS = new Map<string, Food["baseUnit"]>([
 ]);
 
 function parseBrandedFood(row: BrandedFood): ParsedRecord {
-  const baseUnit = BASE_UNITS.get(row.serving_size_unit.toLowerCase());
+  const baseUnit = BASE_UNITS.get(row.serving_size_unit.toLowerCase().replace(/\.$/, ""));
   const size = baseUnit ? createServingSize(parseNumber(row.serving_size), baseUnit) : null;
 
   // On a US label, carbohydrate includes fiber.

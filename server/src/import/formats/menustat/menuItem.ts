@@ -1,4 +1,4 @@
-import { createRestaurantFoodId } from "@understory/catalog";
+import { createRestaurantFoodId, splitWords } from "@understory/catalog";
 import {
   type Fiber,
   LABEL_ROUNDING_G,
@@ -61,7 +61,7 @@ function getLabelText(item: MenuItem): string {
   const household = item.serving_size_household;
   if (/^kids?$/i.test(household)) return "1 kids' serving";
   if (household !== "") return /^[\d.]/.test(household) ? household : `1 ${household}`;
-  return `${item.serving_size} ${getUnit(item)}`;
+  return `${parseNumber(item.serving_size) ?? ""} ${getUnit(item)}`;
 }
 
 function contradictsCarbohydrate(item: MenuItem, fiberG: number): boolean {
@@ -92,8 +92,8 @@ export function parseMenuItem(item: MenuItem): ParsedRecord {
   const chain = formatChainName(item.restaurant);
   const name = formatItemName(item.item_name);
   const year = parseInteger(item.year);
-  if (chain === "") return { skipReason: "no restaurant" };
-  if (name === "") return { skipReason: "no name" };
+  if (splitWords(chain).length === 0) return { skipReason: "no restaurant" };
+  if (splitWords(name).length === 0) return { skipReason: "no name" };
   if (year === null || year < 1900 || year > 2999) return { skipReason: "invalid year" };
 
   const size = parseServingSize(item);
