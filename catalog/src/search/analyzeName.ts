@@ -50,8 +50,13 @@ function analyzeClauses(name: string, asideText: string): NameAnalysis {
   };
 }
 
-/** Analyzes a name in which every word counts, such as a menu item's or a common food's. */
-export function analyzePlainName(name: string): NameAnalysis {
+/** Analyzes a common food's name, in which everything after a comma is its form. */
+export function analyzeCommonName(name: string): NameAnalysis {
+  const [subject = "", ...forms] = name.split(",");
+  return analyzeClauses(subject, forms.join(" "));
+}
+
+export function analyzeMenuItemName(name: string): NameAnalysis {
   return analyzeClauses(name, "");
 }
 

@@ -1,7 +1,13 @@
 import { COMMON_FOODS, type CommonFood } from "../commonFoods/index.ts";
 import type { Food } from "../food.ts";
 import { splitWords } from "../text/foldText.ts";
-import { analyzeGenericName, analyzePlainName, analyzeProductName } from "./analyzeName.ts";
+import {
+  analyzeCommonName,
+  analyzeGenericName,
+  analyzeMenuItemName,
+  analyzeProductName,
+  type NameAnalysis,
+} from "./analyzeName.ts";
 import { findCommonFoodIndex } from "./commonFoodLookup.ts";
 import type { SearchDocument } from "./document.ts";
 import { createLazyTermSet, extractTerms, removeDuplicates, stemWord } from "./terms.ts";
@@ -65,24 +71,34 @@ function getImpliedTerms(food: CommonFood): string[] {
   const nameTerms = extractTerms(food.name);
   const servingTerms = extractTerms(food.servings.map(({ label }) => label).join(" "));
   const sizeTerms = servingTerms.filter((term) => getSizeTerms().has(term));
-  const hasTermOf = (terms: Set<string>) => nameTerms.some((term) => terms.has(term));
+  const isCooked = nameTerms.some((term) => getCookedTerms().has(term));
 
   if (nameTerms.includes("cooked")) return [...sizeTerms, "plain", "boiled", "steamed"];
-  if (hasTermOf(getCookedTerms())) return [...sizeTerms, "plain", "cooked"];
+  if (isCooked) return [...sizeTerms, "plain", "cooked"];
   if (nameTerms.includes(stemWord("dry"))) return [...sizeTerms, "plain", "raw", "uncooked"];
-  if (hasTermOf(getPreservedTerms())) return [...sizeTerms, "plain"];
+  if (food.name.includes(",") && !nameTerms.includes("raw")) return [...sizeTerms, "plain"];
   return [...sizeTerms, "plain", "raw", "fresh"];
 }
 
 function describeCommonFood(food: CommonFood, index: number): Description {
-  const names = [food.name, ...food.aliases].map(analyzePlainName);
+  const ownName = analyzeCommonName(food.name);
+  // A phrase from within the name, as "bean burrito" is in "Bean and cheese burrito", matches
+  // anyway. As a name of its own it would outrank the food that has exactly that name.
+  const isPhraseOfName = ({ significantTerms }: NameAnalysis) =>
+    significantTerms.length > 1 &&
+    significantTerms.every((term) => ownName.significantTerms.includes(term));
+  const aliases = food.aliases.map(analyzeCommonName);
+  const names = [ownName, ...aliases.filter((alias) => !isPhraseOfName(alias))];
   return {
     scope: "generic",
     prior: COMMON_PRIOR - index * COMMON_PRIOR_STEP,
     menuSection: 0,
     names: names.map((name) => name.significantTerms),
     brands: [],
-    keywords: [...names.flatMap((name) => name.minorTerms), ...getImpliedTerms(food)],
+    keywords: [
+      ...[ownName, ...aliases].flatMap((name) => name.minorTerms),
+      ...getImpliedTerms(food),
+    ],
   };
 }
 
@@ -131,7 +147,7 @@ function describeProduct(food: IndexedFood): Description {
 }
 
 function describeRestaurantItem(food: IndexedFood): Description {
-  const { significantTerms, minorTerms } = analyzePlainName(food.name);
+  const { significantTerms, minorTerms } = analyzeMenuItemName(food.name);
   const brands = getBrandForms(food.brand ?? "");
   const chainWords = splitWords(food.brand ?? "");
   const joinedForms = chainWords.length > 1 ? [[stemWord(chainWords.join(""))]] : [];

@@ -116,6 +116,11 @@ export function interpretPartialQuery(query: Query, vocabulary: Vocabulary): Int
   return selectCheapest(searchable, MAX_INTERPRETATIONS);
 }
 
+/** Returns whether `interpretation` has several words, all finished. */
+export function isPrecise({ terms, prefix }: Interpretation): boolean {
+  return terms.length > 1 && prefix === null;
+}
+
 /** Returns the substrings that an encoded document has when it matches `interpretation`. */
 export function getSubstrings({ terms, prefix }: Interpretation): string[] {
   return [...terms.map((term) => ` ${term} `), ...(prefix === null ? [] : [` ${prefix}`])];

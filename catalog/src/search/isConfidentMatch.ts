@@ -1,4 +1,5 @@
 import { isCommonFood } from "./commonFoodLookup.ts";
+import { isPrecise } from "./interpretQuery.ts";
 import type { RankedCandidate } from "./rankCandidates.ts";
 
 /**
@@ -8,6 +9,7 @@ import type { RankedCandidate } from "./rankCandidates.ts";
 export function isConfidentMatch({ id, document, match }: RankedCandidate): boolean {
   if (document.fiber === null) return false;
   if (match.extraWordCount === 0) return true;
-  const { prefix, cost } = match.interpretation;
-  return isCommonFood(id) && (cost === 0 || prefix !== null);
+  const { interpretation, hasHead } = match;
+  const isAsTyped = interpretation.cost === 0 || interpretation.prefix !== null;
+  return isCommonFood(id) && isAsTyped && !(hasHead && isPrecise(interpretation));
 }

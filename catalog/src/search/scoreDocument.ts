@@ -1,11 +1,13 @@
 import type { SearchDocument } from "./document.ts";
-import type { Interpretation } from "./interpretQuery.ts";
+import { isPrecise, type Interpretation } from "./interpretQuery.ts";
 import { createLazyTermSet } from "./terms.ts";
 
 export type Match = {
   score: number;
   /** The number of significant words in the name that the query did not ask for. */
   extraWordCount: number;
+  /** Whether the query asked for the name's head noun. */
+  hasHead: boolean;
   interpretation: Interpretation;
 };
 
@@ -21,6 +23,8 @@ const KEYWORD_COST = 0.4;
 const PARTIAL_BRAND_COST = 1.2;
 const BRAND_BONUS = 0.6;
 const CHAIN_BONUS = 2;
+/** Several finished words name a food precisely, so a popular food with more words is not it. */
+const MAX_INEXACT_PRIOR = 1.4;
 
 const getProductTypeTerms = createLazyTermSet(`bar beverage breakfast candy cereal chip cookie
   cracker drink snack soda spread yogurt`);
@@ -85,11 +89,17 @@ export function scoreDocument(
     for (const interpretation of interpretations) {
       const terms = resolveTerms(interpretation, documentTerms);
       if (terms === null) continue;
-      const score =
-        scoreName(document, name, terms) - interpretation.cost - (nameIndex > 0 ? ALIAS_COST : 0);
-      if (best !== null && best.score >= score) continue;
+
       const extraWordCount = name.filter((term) => !terms.includes(term)).length;
-      best = { score, extraWordCount, interpretation };
+      let score = scoreName(document, name, terms) - interpretation.cost;
+      if (nameIndex > 0) score -= ALIAS_COST;
+      if (extraWordCount > 0 && isPrecise(interpretation)) {
+        // What remains of the excess breaks ties.
+        score -= 0.95 * Math.max(0, document.prior - MAX_INEXACT_PRIOR);
+      }
+      if (best === null || score > best.score) {
+        best = { score, extraWordCount, hasHead: terms.includes(name[0] ?? ""), interpretation };
+      }
     }
   }
   return best;

@@ -66,5 +66,10 @@ export async function searchStore(
 
   const matches = await findMatches(interpretQuery(query, vocabulary));
   if (matches.length > 0 || !allowsPartialMatch) return matches;
-  return findMatches(interpretPartialQuery(query, vocabulary));
+
+  // Without one word, the rest of the query must still cover most of a name.
+  const partialMatches = await findMatches(interpretPartialQuery(query, vocabulary));
+  return partialMatches.filter(
+    ({ match }) => match.extraWordCount < match.interpretation.terms.length,
+  );
 }

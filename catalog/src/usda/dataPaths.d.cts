@@ -1,0 +1,2 @@
+export const DESCRIPTIONS_PATH: string;
+export const NUTRIENTS_PATH: string;
