@@ -28,8 +28,8 @@ describe("computeMealFiberG", () => {
 describe("describeUnknownIngredients", () => {
   it.each([
     [[4, 0], null],
-    [[4, null], "fiber unknown for 1 ingredient"],
-    [[null, null], "fiber unknown for 2 ingredients"],
+    [[4, null], "1 of 2 ingredients unknown"],
+    [[null, null], "2 of 2 ingredients unknown"],
   ])("describes %j as %j", (fiberValues, expected) => {
     expect(describeUnknownIngredients(buildItems(fiberValues))).toBe(expected);
   });

@@ -43,11 +43,11 @@ export function computeMealFiberG(items: readonly FoodPortion[]): number | null 
   return isUnknown ? null : toGrams(computeMealFiberMg(items));
 }
 
-/** Returns "fiber unknown for 2 ingredients", or `null` when every ingredient's fiber is known. */
+/** Returns "2 of 5 ingredients unknown", or `null` when every ingredient's fiber is known. */
 export function describeUnknownIngredients(items: readonly FoodPortion[]): string | null {
   const unknownCount = items.filter(isFiberUnknown).length;
   if (unknownCount === 0) return null;
-  return `fiber unknown for ${formatQuantity(unknownCount, "ingredient")}`;
+  return `${unknownCount} of ${formatQuantity(items.length, "ingredient")} unknown`;
 }
 
 /** Returns `item` with its food's current name and fiber. What `foods` lacks stays as it was. */

@@ -13,7 +13,7 @@ async function openPaywall(page) {
 /** Makes every later call of the fake store's `method` wait forever. */
 function suspendBilling(page, method) {
   return page.evaluate((name) => {
-    window.preview.billing[name] = () => new Promise(() => {});
+    window.preview.services.billing[name] = () => new Promise(() => {});
   }, method);
 }
 
@@ -40,6 +40,7 @@ test("Paywall with a trial", async ({ page, openPreview, capture }) => {
 
   await suspendBilling(page, "purchase");
   await getButton(page, "Start 3-day free trial").click();
+  await expect(getButton(page, "Waiting for the store")).toBeVisible();
   await capture("paywall-purchasing");
 });
 
@@ -54,6 +55,7 @@ test("Paywall while plans load", async ({ page, openPreview, capture }) => {
   await openPreview({ scenario: "empty" });
   await suspendBilling(page, "getPlans");
   await openPaywall(page);
+  await expect(getButton(page, "Loading plans")).toBeVisible();
   await capture("paywall-loading");
 });
 

@@ -2,11 +2,9 @@ import Trash from "lucide-react-native/icons/trash";
 
 import { Button } from "@/components/buttons/Button";
 import { IconButton } from "@/components/buttons/IconButton";
-import { Card } from "@/components/layout/Card";
 import { FormScrollView } from "@/components/layout/FormScrollView";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { FiberAmount } from "@/components/typography/FiberAmount";
 import {
   computePortionFiberG,
   includeServing,
@@ -24,6 +22,7 @@ import { PendingScreen } from "../FoodDetail/components/PendingScreen";
 import { PortionFields } from "../FoodDetail/components/PortionFields";
 import { usePortionForm } from "../FoodDetail/hooks/usePortionForm";
 
+import { FiberTotalCard } from "./components/FiberTotalCard";
 import { useMealDraft } from "./hooks/useMealDraft";
 import type { MealEditorScreenProps } from "./routes";
 
@@ -64,12 +63,10 @@ export function EditIngredientScreen({
     >
       <FormScrollView>
         <FoodHeading name={item.label} brand={item.brand} />
-        <Card hasTape>
-          <FiberAmount
-            size="display"
-            grams={form.portion ? computePortionFiberG(form.portion) : 0}
-          />
-        </Card>
+        <FiberTotalCard
+          title="This ingredient"
+          fiberG={form.portion ? computePortionFiberG(form.portion) : 0}
+        />
         <PortionFields form={form} />
         {record && record.food.source !== "manual" && (
           <CorrectFiberButton food={record.food} serving={form.serving} />

@@ -12,20 +12,20 @@ import { TextField } from "@/components/forms/TextField";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Text } from "@/components/typography/Text";
-import { MAX_INGREDIENT_COUNT } from "@/domain/meal";
+import { computeMealFiberG, describeUnknownIngredients, MAX_INGREDIENT_COUNT } from "@/domain/meal";
 import { INGREDIENT_LIMIT_MESSAGE } from "@/domain/mealForm";
 import { useProAccess } from "@/hooks/useProAccess";
 import { SPACING } from "@/theme/tokens";
 
+import { FiberTotalCard } from "./components/FiberTotalCard";
 import { IngredientList } from "./components/IngredientList";
-import { MealTotalCard } from "./components/MealTotalCard";
 import { useMealDraft } from "./hooks/useMealDraft";
 import { useMealForm } from "./hooks/useMealForm";
 import type { MealEditorScreenProps } from "./routes";
 
 export function MealEditorScreen({ navigation }: MealEditorScreenProps<"MealEditor">) {
   const { isPro } = useProAccess();
-  const { original, ingredients } = useMealDraft();
+  const { original, items } = useMealDraft();
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   // Both errors are shown above the ingredients.
   const form = useMealForm({ onInvalid: () => scrollView.current?.scrollTo({ y: 0 }) });
@@ -47,8 +47,7 @@ export function MealEditorScreen({ navigation }: MealEditorScreenProps<"MealEdit
   );
   const saveButton = (
     <Button
-      label={isPro ? "Save meal" : "Save meal, Pro"}
-      text={isPro ? "Save meal" : "Renew Pro to save"}
+      label={isPro ? "Save meal" : "Renew Pro to save"}
       icon={isPro ? undefined : Lock}
       isBusy={form.isSaving}
       onPress={form.submit}
@@ -72,15 +71,21 @@ export function MealEditorScreen({ navigation }: MealEditorScreenProps<"MealEdit
           error={form.ingredientsError}
           onOpen={(row) => navigation.navigate("EditIngredient", { row })}
         />
-        {ingredients.length < MAX_INGREDIENT_COUNT && (
+        {items.length < MAX_INGREDIENT_COUNT && (
           <Button variant="secondary" icon={Plus} label="Add ingredient" onPress={openPicker} />
         )}
-        {ingredients.length === MAX_INGREDIENT_COUNT && (
+        {items.length === MAX_INGREDIENT_COUNT && (
           <Text variant="label" color="textMuted" align="center">
             {INGREDIENT_LIMIT_MESSAGE}
           </Text>
         )}
-        {ingredients.length > 0 && <MealTotalCard items={ingredients.map(({ item }) => item)} />}
+        {items.length > 0 && (
+          <FiberTotalCard
+            title="Whole meal"
+            fiberG={computeMealFiberG(items)}
+            note={describeUnknownIngredients(items)}
+          />
+        )}
       </ScreenScrollView>
       {form.discardDialog}
     </Screen>

@@ -96,11 +96,16 @@ export function MealsScreen() {
           icon={Lock}
           tone="pro"
           title="Your meals are safe"
-          message="They unlock again as soon as you renew Pro."
+          message="Renew Pro to log and edit them again."
         />
       )}
       <SectionHeader title="Saved meals" />
     </Column>
+  );
+  const hint = (
+    <Annotation align="center" style={styles.hint}>
+      {"plus logs the whole meal,\nits name opens the recipe"}
+    </Annotation>
   );
   const footer = isPro ? (
     <Button icon={Plus} label="New meal" onPress={openEditor} />
@@ -120,6 +125,7 @@ export function MealsScreen() {
         )}
         contentContainerStyle={styles.content}
         ListHeaderComponent={shownMeals.length > 0 ? listHeader : undefined}
+        ListFooterComponent={isPro && shownMeals.length > 0 ? hint : undefined}
         ListEmptyComponent={<Column style={styles.empty}>{renderEmptyList()}</Column>}
       />
     </Screen>
@@ -128,5 +134,6 @@ export function MealsScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: SPACING.xxs },
+  hint: { marginTop: SPACING.xl },
   empty: { marginTop: SPACING.sm },
 });

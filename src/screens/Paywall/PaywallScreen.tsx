@@ -24,7 +24,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
   const { status } = useProAccess();
   const plansQuery = useBillingPlans();
   const restore = useRestorePurchases();
-  const { purchase, isPurchasing, problem } = usePurchase();
+  const { purchase, isPurchasing, error } = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string | null>(null);
   useContinueWithPro();
 
@@ -46,7 +46,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
     return (
       <PurchaseFooter
         plan={plan}
-        problem={problem}
+        error={error}
         isPurchasing={isPurchasing}
         isDisabled={restore.isPending}
         onPurchase={() => purchase(plan.id)}

@@ -18,13 +18,13 @@ interface IngredientListProps {
 }
 
 export function IngredientList({ error, onOpen }: IngredientListProps) {
-  const { ingredients, changeIngredient, removeIngredient } = useMealDraft();
+  const { ingredients, items, changeIngredient, removeIngredient } = useMealDraft();
   const isEmpty = ingredients.length === 0;
 
   return (
     <Column>
       <SectionHeader title="Ingredients">
-        {!isEmpty && <FiberAmount grams={computeMealFiberG(ingredients.map(({ item }) => item))} />}
+        {!isEmpty && <FiberAmount grams={computeMealFiberG(items)} />}
       </SectionHeader>
       <Column gap="xs">
         <ErrorText message={error} />

@@ -4,8 +4,9 @@ import { CountStepper } from "@/components/forms/CountStepper";
 import { ListRow } from "@/components/layout/ListRow";
 import { getDeleteActionProps, SwipeToDelete } from "@/components/layout/SwipeToDelete";
 import { describeFiberAmount } from "@/components/typography/FiberAmount";
+import { formatQuantity } from "@/domain/formatQuantity";
 import type { FoodPortion } from "@/domain/meal";
-import { computePortionFiberG, formatPortion } from "@/domain/portion";
+import { computePortionFiberG } from "@/domain/portion";
 import { createStyleHook } from "@/theme/createStyleHook";
 import { SPACING } from "@/theme/tokens";
 
@@ -22,16 +23,16 @@ interface IngredientRowProps {
 export function IngredientRow({ item, onPress, onChangeCount, onRemove }: IngredientRowProps) {
   const styles = useStyles();
   const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const fiber = describeFiberAmount(computePortionFiberG(item));
+  const subtitle = `${item.serving.label} · ${describeFiberAmount(computePortionFiberG(item))}`;
   const stepper = (
     <CountStepper size="small" subject={item.label} count={item.count} onChange={onChangeCount} />
   );
   return (
     <SwipeToDelete onDelete={onRemove}>
       <ListRow
-        label={`${item.label}, ${formatPortion(item)}, ${fiber}`}
+        label={`${item.label}, ${subtitle}, ${formatQuantity(item.count, "serving")}`}
         title={item.label}
-        subtitle={`${item.serving.label} · ${fiber}`}
+        subtitle={subtitle}
         action={isStacked ? undefined : <View style={styles.inlineStepper}>{stepper}</View>}
         onPress={onPress}
         {...getDeleteActionProps(onRemove)}

@@ -2,9 +2,15 @@ import type { Food } from "@understory/catalog";
 import { useState } from "react";
 
 import { createFoodPortion } from "@/domain/entry";
-import { MAX_INGREDIENT_COUNT, resolveIngredient, type FoodPortion } from "@/domain/meal";
+import { formatGrams, toGrams } from "@/domain/fiber";
+import {
+  computeMealFiberMg,
+  MAX_INGREDIENT_COUNT,
+  resolveIngredient,
+  type FoodPortion,
+} from "@/domain/meal";
 import { INGREDIENT_LIMIT_MESSAGE } from "@/domain/mealForm";
-import type { Portion } from "@/domain/portion";
+import { computePortionFiberG, type Portion } from "@/domain/portion";
 import { UserFacingError } from "@/domain/UserFacingError";
 import { createRequiredContext } from "@/hooks/createRequiredContext";
 import { useIngredientFoods } from "@/hooks/useMeals";
@@ -19,6 +25,14 @@ export interface DraftRow {
   item: FoodPortion;
 }
 
+/** Returns "Added 4 g · 17 g in this meal". */
+function describeAddition(item: FoodPortion, earlierItems: readonly FoodPortion[]): string {
+  const fiberG = computePortionFiberG(item);
+  const amount = fiberG === null ? ", fiber unknown" : ` ${formatGrams(fiberG)} g`;
+  const totalG = toGrams(computeMealFiberMg([...earlierItems, item]));
+  return `Added${amount} · ${formatGrams(totalG)} g in this meal`;
+}
+
 export const [MealDraftContext, useMealDraft] =
   createRequiredContext<ReturnType<typeof useCreateMealDraft>>("MealDraftContext");
 
@@ -30,15 +44,18 @@ export function useCreateMealDraft(original: RootRoutes["MealFlow"]) {
   const [rows, setRows] = useState<DraftRow[]>(() =>
     original.items.map((item) => ({ key: createId(), item })),
   );
-  const items = rows.map((row) => row.item);
-  const foods = useIngredientFoods(items);
+  const chosenItems = rows.map((row) => row.item);
+  const foods = useIngredientFoods(chosenItems);
+  const ingredients = rows.map(({ key, item }) => ({ key, item: resolveIngredient(item, foods) }));
+  const items = ingredients.map((row) => row.item);
 
   const deleteRow = (key: string) => setRows((current) => current.filter((row) => row.key !== key));
 
   return {
     original,
-    ingredients: rows.map(({ key, item }) => ({ key, item: resolveIngredient(item, foods) })),
-    hasChangedIngredients: JSON.stringify(items) !== JSON.stringify(original.items),
+    ingredients,
+    items,
+    hasChangedIngredients: JSON.stringify(chosenItems) !== JSON.stringify(original.items),
 
     async addIngredient(food: Food | null, portion: Portion, onUndone?: () => void) {
       if (rows.length >= MAX_INGREDIENT_COUNT) throw new UserFacingError(INGREDIENT_LIMIT_MESSAGE);
@@ -46,7 +63,7 @@ export function useCreateMealDraft(original: RootRoutes["MealFlow"]) {
       const row = { key: createId(), item: createFoodPortion(food, portion) };
       setRows((current) => [...current, row]);
       haptics.play("impact");
-      offerUndo(`Added ${row.item.label} to the meal`, async () => {
+      offerUndo(describeAddition(row.item, items), async () => {
         deleteRow(row.key);
         onUndone?.();
       });

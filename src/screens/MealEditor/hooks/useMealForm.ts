@@ -15,7 +15,7 @@ import { useMealDraft } from "./useMealDraft";
 /** The meal's name, its validation, and the three ways out of the editor. */
 export function useMealForm({ onInvalid }: { onInvalid(): void }) {
   const navigation = useNavigation();
-  const { original, ingredients, hasChangedIngredients } = useMealDraft();
+  const { original, items, hasChangedIngredients } = useMealDraft();
   const { requirePro } = useProGate();
   const showSnackbar = useShowSnackbar();
   const saveMeal = useSaveMeal();
@@ -41,7 +41,7 @@ export function useMealForm({ onInvalid }: { onInvalid(): void }) {
     async (fields: Pick<Meal, "name" | "items">) => {
       await saveMeal(fields, original.mealId);
       closeEditor();
-      showSnackbar({ text: `Saved ${fields.name}` });
+      showSnackbar({ text: "Meal saved" });
     },
     { isSingleUse: true },
   );
@@ -53,14 +53,14 @@ export function useMealForm({ onInvalid }: { onInvalid(): void }) {
     { isSingleUse: true },
   );
 
-  const result = mealFormSchema.safeParse({ name, items: ingredients.map(({ item }) => item) });
+  const result = mealFormSchema.safeParse({ name, items });
   const errors = wasSubmitted && !result.success ? z.flattenError(result.error).fieldErrors : {};
 
   return {
     name,
     setName,
     nameError: errors.name?.[0],
-    ingredientsError: describeExcessIngredients(ingredients.length) ?? errors.items?.[0],
+    ingredientsError: describeExcessIngredients(items.length) ?? errors.items?.[0],
     isSaving: save.isPending,
     discardDialog,
     deleteMeal: remove.run,

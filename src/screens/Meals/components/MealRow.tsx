@@ -8,13 +8,21 @@ import { IconBadge } from "@/components/illustrations/IconBadge";
 import { ListRow } from "@/components/layout/ListRow";
 import { getDeleteActionProps, SwipeToDelete } from "@/components/layout/SwipeToDelete";
 import { describeFiberAmount, FiberAmount } from "@/components/typography/FiberAmount";
-import { formatQuantity } from "@/domain/formatQuantity";
 import { computeMealFiberG, describeUnknownIngredients, type Meal } from "@/domain/meal";
 import { useAction } from "@/hooks/useAction";
 import { useDeleteMeal } from "@/hooks/useMeals";
 import { useQuickAdd } from "@/hooks/useQuickAdd";
 import { useProGate } from "@/navigation/ProGate";
 import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
+
+const NAMED_INGREDIENT_COUNT = 3;
+
+/** Returns "Oats · Chia seeds · Pear · 2 more". */
+function summarizeIngredients(items: Meal["items"]): string {
+  const names = items.slice(0, NAMED_INGREDIENT_COUNT).map((item) => item.label);
+  const omittedCount = items.length - names.length;
+  return (omittedCount > 0 ? [...names, `${omittedCount} more`] : names).join(" · ");
+}
 
 interface MealRowProps {
   meal: Meal;
@@ -31,17 +39,11 @@ export function MealRow({ meal, onLog }: MealRowProps) {
 
   const { id, name, items } = meal;
   const fiberG = computeMealFiberG(items);
-  const unknownNote = fiberG === null ? null : describeUnknownIngredients(items);
-  const ingredientCount = formatQuantity(items.length, "ingredient");
-  const label = [name, ingredientCount, describeFiberAmount(fiberG), unknownNote]
-    .filter(Boolean)
-    .join(", ");
+  const subtitle = describeUnknownIngredients(items) ?? summarizeIngredients(items);
+  const label = `${name}, ${subtitle}, ${describeFiberAmount(fiberG)}`;
   const rowProps = {
     title: name,
-    subtitle:
-      unknownNote === null
-        ? items.map((item) => item.label).join(" · ")
-        : `${ingredientCount} · ${unknownNote}`,
+    subtitle,
     trailing: <FiberAmount grams={fiberG} />,
     onPress: () => requirePro(() => navigation.navigate("MealFlow", { mealId: id, name, items })),
   };

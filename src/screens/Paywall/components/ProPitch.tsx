@@ -4,6 +4,7 @@ import CookingPot from "lucide-react-native/icons/cooking-pot";
 import Flower2 from "lucide-react-native/icons/flower-2";
 import ScanBarcode from "lucide-react-native/icons/scan-barcode";
 import Search from "lucide-react-native/icons/search";
+import { StyleSheet } from "react-native";
 
 import { Character } from "@/components/illustrations/Character";
 import { IconBadge } from "@/components/illustrations/IconBadge";
@@ -11,6 +12,7 @@ import { Column, Row } from "@/components/layout/Stack";
 import { Annotation } from "@/components/typography/Annotation";
 import { Text } from "@/components/typography/Text";
 import { MIN_CHECK_IN_COUNT } from "@/domain/patterns";
+import { SPACING } from "@/theme/tokens";
 import { useIsCompact } from "@/theme/useIsCompact";
 
 const FEATURES: { icon: LucideIcon; text: string; note?: string }[] = [
@@ -29,7 +31,7 @@ export function ProHeading({ isLapsed }: { isLapsed: boolean }) {
   const scale = useIsCompact() ? 0.7 : 1;
   return (
     <Column align="center">
-      <Row align="flex-end">
+      <Row align="flex-end" style={styles.characters}>
         <Character id="pumpkin" size={108 * scale} />
         <Character id="tulip" size={128 * scale} />
         <Character id="tree" size={108 * scale} />
@@ -63,3 +65,7 @@ export function FeatureList() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  characters: { marginBottom: SPACING.xs },
+});

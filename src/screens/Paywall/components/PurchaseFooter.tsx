@@ -1,34 +1,13 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
-
 import { Button } from "@/components/buttons/Button";
+import { ErrorText } from "@/components/forms/Field";
 import { Text } from "@/components/typography/Text";
 import type { BillingPlan } from "@/services/Billing";
 
-import type { PurchaseProblem } from "../hooks/usePurchase";
 import { formatRecurringPrice } from "../pricing";
-
-const PROBLEM_MESSAGES: Record<PurchaseProblem, string> = {
-  cancelled: "Purchase cancelled. You weren't charged.",
-  failed: "The purchase didn't go through. Try again.",
-  unconfirmed: "The store hasn't confirmed your purchase yet. Try Restore in a moment.",
-  unreachable: "The store can't be reached. If you were charged, try Restore later.",
-};
-
-function ProblemText({ problem }: { problem: PurchaseProblem }) {
-  const message = PROBLEM_MESSAGES[problem];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-  const color = problem === "cancelled" ? "textMuted" : "destructive";
-  return (
-    <Text role="alert" variant="label" color={color} align="center">
-      {message}
-    </Text>
-  );
-}
 
 interface PurchaseFooterProps {
   plan: BillingPlan;
-  problem: PurchaseProblem | null;
+  error?: string;
   isPurchasing: boolean;
   isDisabled: boolean;
   onPurchase(): void;
@@ -36,7 +15,7 @@ interface PurchaseFooterProps {
 
 export function PurchaseFooter({
   plan,
-  problem,
+  error,
   isPurchasing,
   isDisabled,
   onPurchase,
@@ -45,7 +24,7 @@ export function PurchaseFooter({
   const offer = hasTrial ? `Start ${plan.trialDays}-day free trial` : "Subscribe";
   return (
     <>
-      {problem !== null && <ProblemText problem={problem} />}
+      <ErrorText message={error} align="center" />
       <Button
         label={isPurchasing ? "Waiting for the store" : offer}
         isBusy={isPurchasing}

@@ -6,32 +6,38 @@ import { useAction } from "@/hooks/useAction";
 import { useProAccess } from "@/hooks/useProAccess";
 import { useServices } from "@/hooks/useServices";
 
-/** Why the last purchase did not grant Pro. */
-export type PurchaseProblem = "cancelled" | "failed" | "unconfirmed" | "unreachable";
+const ERROR_MESSAGES = {
+  failed: "The purchase didn't go through. Try again.",
+  unconfirmed: "The store hasn't confirmed your purchase yet. Try Restore in a moment.",
+  unreachable: "The store can't be reached. If you were charged, try Restore later.",
+};
 
 export function usePurchase() {
   const { billing, clock, haptics } = useServices();
   const { applyEntitlement } = useProAccess();
   const showSnackbar = useShowSnackbar();
-  const [problem, setProblem] = useState<PurchaseProblem | null>(null);
+  const [error, setError] = useState<string>();
 
   const { run, isPending } = useAction(
     async (planId: string) => {
-      setProblem(null);
+      setError(undefined);
       showSnackbar(null);
       const outcome = await billing.purchase(planId);
-      if (outcome.status !== "purchased") return setProblem(outcome.status);
+      if (outcome.status === "failed") return setError(ERROR_MESSAGES.failed);
+      if (outcome.status === "cancelled") {
+        return showSnackbar({ text: "Purchase cancelled. You weren't charged." });
+      }
 
       const { entitlement } = outcome;
       applyEntitlement(entitlement);
-      if (!hasProAccess(entitlement, clock.getNow())) return setProblem("unconfirmed");
+      if (!hasProAccess(entitlement, clock.getNow())) return setError(ERROR_MESSAGES.unconfirmed);
       haptics.play("success");
       showSnackbar({
         text: entitlement.inTrial ? "Your free trial has started." : "Welcome to Pro. Thank you!",
       });
     },
-    { onError: () => setProblem("unreachable") },
+    { onError: () => setError(ERROR_MESSAGES.unreachable) },
   );
 
-  return { purchase: run, isPurchasing: isPending, problem };
+  return { purchase: run, isPurchasing: isPending, error };
 }

@@ -50,7 +50,7 @@ function UpgradeRow() {
     <MenuRow
       icon={Sparkles}
       title={isLapsed ? "Renew Pro" : offer}
-      subtitle={isLapsed ? "Pro has ended. Your meals and history are kept." : undefined}
+      subtitle={isLapsed ? "Your meals and history are kept" : undefined}
       onPress={requirePro}
     />
   );

@@ -3,20 +3,25 @@ import { Column, Row } from "@/components/layout/Stack";
 import { Annotation } from "@/components/typography/Annotation";
 import { FiberAmount } from "@/components/typography/FiberAmount";
 import { Text } from "@/components/typography/Text";
-import { computeMealFiberG, describeUnknownIngredients, type FoodPortion } from "@/domain/meal";
 import { useToday } from "@/hooks/useNow";
 import { useDayPlan } from "@/hooks/useProfile";
 
-export function MealTotalCard({ items }: { items: readonly FoodPortion[] }) {
+interface FiberTotalCardProps {
+  title: string;
+  /** `null` when the fiber is unknown. */
+  fiberG: number | null;
+  note?: string | null;
+}
+
+/** An amount of fiber with its share of today's goal. */
+export function FiberTotalCard({ title, fiberG, note }: FiberTotalCardProps) {
   const { goalG } = useDayPlan(useToday());
-  const fiberG = computeMealFiberG(items);
-  const unknownNote = describeUnknownIngredients(items);
   return (
     <Card hasTape accessible aria-live="polite">
       <Row justify="space-between" gap="xs" isWrapping>
         <Column>
           <Text variant="overline" color="textMuted">
-            Whole meal
+            {title}
           </Text>
           <FiberAmount grams={fiberG} size="display" />
         </Column>
@@ -24,11 +29,11 @@ export function MealTotalCard({ items }: { items: readonly FoodPortion[] }) {
           <Annotation>{`${Math.round((100 * fiberG) / goalG)}% of your\ndaily goal`}</Annotation>
         )}
       </Row>
-      {fiberG !== null && unknownNote !== null && (
+      {note ? (
         <Text variant="caption" color="textMuted">
-          Could be more: {unknownNote}
+          {note}
         </Text>
-      )}
+      ) : null}
     </Card>
   );
 }
