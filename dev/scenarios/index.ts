@@ -3,22 +3,20 @@ import { prepareJournal } from "@/db/Journal";
 import { clearTables, upsertRecords } from "@/db/repositories/records";
 import { TABLE_NAMES } from "@/db/schemas/tables";
 import type { SqlConnection } from "@/db/SqlConnection";
-import { addDays, toLocalDate, toLocalNoon } from "@/domain/dates";
+import { addDays, countDaysBetween, toLocalDate, toLocalNoon } from "@/domain/dates";
 import { createFoodPortion } from "@/domain/entry";
 import { computeDailyGoal, createPlan } from "@/domain/plan";
 import { listServings } from "@/domain/portion";
 import type { ProfileAnswers } from "@/domain/profile";
 
-import { generateHistory } from "./generateHistory";
+import { generateHistory, type HistoryOptions } from "./generateHistory";
 import { DISHES, FOOD_IDS, type Dish, type FoodKey } from "./menu";
 
 export const SCENARIO_NAMES = ["fresh", "empty", "typical", "ramp", "five-years"] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 
-interface Scenario {
+interface Scenario extends Omit<HistoryOptions, "now" | "getFood" | "getIntakeG"> {
   answers: ProfileAnswers;
-  dayCount: number;
-  skippedDayOffsets?: number[];
 }
 
 const ANSWERS: ProfileAnswers = {
@@ -31,14 +29,15 @@ const ANSWERS: ProfileAnswers = {
 };
 
 const SCENARIOS: Record<Exclude<ScenarioName, "fresh">, Scenario> = {
-  empty: { answers: ANSWERS, dayCount: 0 },
-  typical: { answers: ANSWERS, dayCount: 90, skippedDayOffsets: [12, 33, 34, 61] },
+  empty: { answers: ANSWERS, seed: 0, dayCount: 0 },
+  typical: { answers: ANSWERS, seed: 21, dayCount: 90, skippedDayOffsets: [12, 33, 34, 61] },
   ramp: {
     answers: { ...ANSWERS, goals: ["lessBloating"], gutSensitive: true, baselineG: 12 },
+    seed: 5,
     dayCount: 25,
     skippedDayOffsets: [9],
   },
-  "five-years": { answers: ANSWERS, dayCount: 1826 },
+  "five-years": { answers: ANSWERS, seed: 3, dayCount: 1826, extraSnackProbability: 0.71 },
 };
 
 const PINNED_FOOD_IDS = [FOOD_IDS.chia, FOOD_IDS.pear, FOOD_IDS.blackBeans];
@@ -47,12 +46,18 @@ const MEALS: Record<string, Dish> = {
   "Quinoa bowl": { ...DISHES.lunch[1] },
 };
 
+/** Returns intake as a share of the goal. It drifts over months and is highest today. */
+function getIntakeRatio(dayOffset: number): number {
+  return 0.96 + 0.12 * Math.cos(dayOffset / 35);
+}
+
 async function insertScenario(
   connection: SqlConnection,
   catalogConnection: SqlConnection,
-  { answers, dayCount, skippedDayOffsets }: Scenario,
+  { answers, ...options }: Scenario,
   now: Date,
 ) {
+  const { dayCount } = options;
   const startDate = addDays(toLocalDate(now), -Math.max(dayCount - 1, 0));
   const createdAt = toLocalNoon(startDate).toISOString();
   const plan = createPlan(answers, startDate);
@@ -66,8 +71,9 @@ async function insertScenario(
     if (!food) throw new Error(`bundled catalog has no food with id ${FOOD_IDS[key]} (${key})`);
     return food;
   };
-  const getIntakeG = (date: string) => computeDailyGoal(plan, date) + 2;
-  const history = generateHistory({ dayCount, now, getFood, getIntakeG, skippedDayOffsets });
+  const getIntakeG = (date: string) =>
+    computeDailyGoal(plan, date) * getIntakeRatio(countDaysBetween(date, toLocalDate(now)));
+  const history = generateHistory({ ...options, now, getFood, getIntakeG });
   const savedFoods = foods.map((food) => ({
     food,
     correction: null,

@@ -67,3 +67,5 @@ export const DISHES: Record<Slot, [Dish, ...Dish[]]> = {
   ],
   snack: [{ pear: 1 }, { apple: 1, almonds: 0.5 }, { popcorn: 1 }, { orange: 1, chocolate: 1 }],
 };
+
+export const EXTRA_SNACKS: Dish[] = [{ coffee: 1 }, { yogurt: 1 }, { egg: 1 }, { chicken: 0.5 }];

@@ -21,7 +21,7 @@ import { computeMean, computePercent, computeSum } from "./statistics";
 
 const MAX_SOURCE_COUNT = 5;
 
-/** The days of a period and of the one before it, with the foods of the period alone. */
+/** At least the days of a period and of the one before it, with the foods of the period alone. */
 export interface PeriodHistory extends History {
   period: Period;
   today: LocalDate;

@@ -1,34 +1,35 @@
 import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
 
-import { readPatternHistory, readPeriodHistory } from "@/db/repositories/history";
+import { readHistories } from "@/db/repositories/history";
 import type { LocalDate } from "@/domain/dates";
 import { computeInsights } from "@/domain/insights";
 import { findPatterns } from "@/domain/patterns";
 import type { Period } from "@/domain/periods";
 
 import { useJournalQuery } from "./useJournalQuery";
+import { useProAccess } from "./useProAccess";
 import { useProfile } from "./useProfile";
 
-// A tab stays mounted. These queries wait for its focus, so that they do not slow each write.
-
-/** `insights` keeps the last period's until the new one is read. A `null` period reads nothing. */
+/**
+ * Both results are `null` until the first read, which waits for a `period`, and keep their value
+ * during later ones. `patterns` is also `null` without Pro.
+ */
 export function useInsights(period: Period | null, today: LocalDate) {
   const { plans } = useProfile();
-  const isFocused = useIsFocused();
+  const { isPro } = useProAccess();
   const { data, isError, refetch } = useJournalQuery(
-    ["periodHistory", period, today],
-    async (connection) => period && readPeriodHistory(connection, period, today),
-    { enabled: isFocused, placeholderData: keepPreviousData },
+    ["histories", period, today, isPro],
+    async (connection) =>
+      period && readHistories(connection, { period, today, hasPatterns: isPro }),
+    // A tab stays mounted. The query waits for its focus, so that it does not slow each write.
+    { enabled: useIsFocused(), placeholderData: keepPreviousData },
   );
-  return { insights: data ? computeInsights(data, plans) : null, isError, refetch };
-}
-
-export function usePatterns(today: LocalDate) {
-  const isFocused = useIsFocused();
-  return useJournalQuery(
-    ["patterns", today],
-    async (connection) => findPatterns(await readPatternHistory(connection, today)),
-    { enabled: isFocused },
-  );
+  const { periodHistory = null, patternHistory = null } = data ?? {};
+  return {
+    insights: periodHistory && computeInsights(periodHistory, plans),
+    patterns: patternHistory && findPatterns(patternHistory),
+    isError,
+    refetch,
+  };
 }

@@ -61,6 +61,7 @@ export function StepSelector(props: StepSelectorProps) {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
+        focusable
         role="slider"
         aria-label={label}
         aria-valuemin={0}

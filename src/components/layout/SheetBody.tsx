@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/ThemeProvider";
 import { SCREEN_MARGIN, SPACING } from "@/theme/tokens";
 
+import { Column } from "./Stack";
+
 interface SheetBodyProps {
   /** Docks at the bottom and stays above the keyboard. Text fields belong here. */
   footer: ReactNode;
@@ -24,9 +26,10 @@ export function SheetBody({ footer, children }: SheetBodyProps) {
       <BottomSheetScrollView
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: footerHeight }]}
+        contentContainerStyle={styles.content}
       >
-        {children}
+        <Column gap="sm">{children}</Column>
+        <View style={{ height: footerHeight }} />
       </BottomSheetScrollView>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -44,7 +47,7 @@ export function SheetBody({ footer, children }: SheetBodyProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN },
   footer: {
     position: "absolute",
     left: 0,

@@ -12,6 +12,7 @@ import {
 import type { PeriodHistory } from "@/domain/insights";
 import { PATTERN_PERIOD } from "@/domain/patterns";
 import {
+  filterByRange,
   getPeriodRange,
   getPreviousPeriodRange,
   type DateRange,
@@ -66,27 +67,31 @@ function listEatenFoods(connection: SqlConnection, range: DateRange) {
   return selectInRange(connection, EATEN_FOODS_SQL, range, eatenFoodRowSchema);
 }
 
-export async function readPeriodHistory(
-  connection: SqlConnection,
-  period: Period,
-  today: LocalDate,
-): Promise<PeriodHistory> {
-  const { start } = getPreviousPeriodRange(period, today);
-  return {
-    period,
-    today,
-    ...(await readDayRecords(connection, { start, end: today })),
-    foods: await listEatenFoods(connection, getPeriodRange(period, today)),
-  };
+export interface HistoryRequest {
+  period: Period;
+  today: LocalDate;
+  hasPatterns: boolean;
 }
 
-export async function readPatternHistory(
+/** Reads each row once for both analyses. Without `hasPatterns`, `patternHistory` is `null`. */
+export async function readHistories(
   connection: SqlConnection,
-  today: LocalDate,
-): Promise<History> {
-  const range = getPeriodRange(PATTERN_PERIOD, today);
-  return {
-    ...(await readDayRecords(connection, range)),
-    foods: await listEatenFoods(connection, range),
+  { period, today, hasPatterns }: HistoryRequest,
+): Promise<{ periodHistory: PeriodHistory; patternHistory: History | null }> {
+  const patternRange = getPeriodRange(PATTERN_PERIOD, today);
+  const { start: previousStart } = getPreviousPeriodRange(period, today);
+  const start =
+    hasPatterns && patternRange.start < previousStart ? patternRange.start : previousStart;
+  const records = await readDayRecords(connection, { start, end: today });
+  const foods = await listEatenFoods(connection, getPeriodRange(period, today));
+  const periodHistory = { ...records, foods, period, today };
+  if (!hasPatterns) return { periodHistory, patternHistory: null };
+
+  const patternHistory = {
+    dayTotals: filterByRange(records.dayTotals, patternRange),
+    checkIns: filterByRange(records.checkIns, patternRange),
+    stools: filterByRange(records.stools, patternRange),
+    foods: period === PATTERN_PERIOD ? foods : await listEatenFoods(connection, patternRange),
   };
+  return { periodHistory, patternHistory };
 }

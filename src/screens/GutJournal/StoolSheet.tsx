@@ -42,7 +42,7 @@ function StoolForm({ date, stored }: StoolFormProps) {
 
   const time = chosenTime ?? createStoolTime(date, openedAt);
   const isNow = chosenTime === null && date === toLocalDate(openedAt);
-  const timeText = formatStoolTime(time);
+  const timeText = `${isNow && !isCompact ? "Now, " : ""}${formatStoolTime(time)}`;
 
   function selectType(type: BristolType) {
     haptics.play("selection");
@@ -90,7 +90,7 @@ function StoolForm({ date, stored }: StoolFormProps) {
           size="small"
           icon={Clock}
           label={`Change time, ${timeText}`}
-          text={isNow && !isCompact ? `Now, ${timeText}` : timeText}
+          text={timeText}
           onPress={openTimePicker}
         />
       </SheetTitle>

@@ -26,7 +26,7 @@ export function InsightsScreen() {
   const today = useToday();
   const { isPro } = useProAccess();
   const { period, choosePeriod } = useChosenPeriod();
-  const { insights, isError, refetch } = useInsights(period, today);
+  const { insights, patterns, isError, refetch } = useInsights(period, today);
   const rangeText = insights && formatPeriodRange(insights.period, insights.current);
   const periodOptions = PERIODS.map((value) => ({
     value,
@@ -54,7 +54,7 @@ export function InsightsScreen() {
         {!isError && insights && (
           <>
             <PeriodReport key={insights.period} insights={insights} />
-            <PatternsCard today={today} />
+            <PatternsCard patterns={patterns} />
           </>
         )}
       </ScreenScrollView>

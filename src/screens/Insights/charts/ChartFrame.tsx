@@ -127,8 +127,8 @@ export function ChartFrame(props: ChartFrameProps) {
                 width={columnWidth}
                 height={TOP_MARGIN + plotHeight + 4}
                 rx={Math.min(8, columnWidth / 2)}
-                fill={colors.text}
-                fillOpacity={0.12}
+                fill={colors.chartOutOfRange}
+                fillOpacity={0.22}
               />
             )}
             <Axes plot={plot} ticks={props.ticks} labels={listAxisLabels(period, buckets)} />

@@ -22,7 +22,13 @@ export function EmptyChart({ title, caption, picture, message, children }: Empty
     <InsightCard title={title} caption={caption}>
       <Column align="center" gap="xs" style={styles.placeholder}>
         {picture}
-        <Text variant="label" weight="regular" color="textMuted" align="center">
+        <Text
+          variant="label"
+          weight="regular"
+          color="textMuted"
+          align="center"
+          style={styles.message}
+        >
           {message}
         </Text>
         {children}
@@ -32,6 +38,7 @@ export function EmptyChart({ title, caption, picture, message, children }: Empty
 }
 
 const useStyles = createStyleHook((colors) => ({
+  message: { maxWidth: 240, marginBottom: SPACING.xxs },
   placeholder: {
     marginVertical: SPACING.xxs,
     padding: SPACING.md,

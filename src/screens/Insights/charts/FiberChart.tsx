@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Wheat from "lucide-react-native/icons/wheat";
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-chart-kit/v2";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { G, Path, Rect } from "react-native-svg";
 
 import { Button } from "@/components/buttons/Button";
 import { IconBadge } from "@/components/illustrations/IconBadge";
@@ -82,9 +82,14 @@ function RangeBands({ plot, buckets }: { plot: Plot; buckets: Bucket[] }) {
   ));
 }
 
+/** A stroke in the card's color keeps the line visible where it crosses a bar. */
 function GoalPath({ d }: { d: string }) {
+  const colors = useColors();
   return (
-    <Path d={d} fill="none" stroke={useColors().accent} strokeWidth={2} strokeDasharray={[5, 3]} />
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Path d={d} stroke={colors.surface} strokeWidth={4} />
+      <Path d={d} stroke={colors.accent} strokeWidth={2} />
+    </G>
   );
 }
 

@@ -1,11 +1,12 @@
 import { Fragment } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Badge } from "@/components/feedback/Badge";
 import { DashedDivider } from "@/components/layout/Divider";
 import { Column, Row } from "@/components/layout/Stack";
 import { Text } from "@/components/typography/Text";
 import type { Clue } from "@/domain/patterns";
+import { createStyleHook } from "@/theme/createStyleHook";
 
 import { formatEatenFood } from "../insightLabels";
 
@@ -14,6 +15,7 @@ import { ShareBar } from "./ShareBar";
 type ClueTone = "primary" | "accent";
 
 function ClueRow({ clue, tone }: { clue: Clue; tone: ClueTone }) {
+  const styles = useStyles();
   const { food, goodDays, badDays, isSignificant } = clue;
   const name = formatEatenFood(food);
   const verdict = isSignificant ? "steady clue" : "could be chance";
@@ -40,7 +42,7 @@ function ClueRow({ clue, tone }: { clue: Clue; tone: ClueTone }) {
           {isSignificant ? (
             <Badge text={verdict} tone={tone} />
           ) : (
-            <Text variant="annotation" color="textMuted" style={styles.chance}>
+            <Text variant="caption" color="textMuted" style={styles.chance}>
               {verdict}
             </Text>
           )}
@@ -84,10 +86,16 @@ export function ClueList({ title, tone, clues }: ClueListProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   nameRow: { columnGap: 6 },
   name: { flexShrink: 1 },
-  chance: { fontSize: 17, lineHeight: 20, paddingRight: 4 },
+  chance: {
+    paddingHorizontal: 7,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.border,
+    borderRadius: 10,
+  },
   bars: { width: "19%", gap: 4 },
   quietBars: { opacity: 0.45 },
-});
+}));

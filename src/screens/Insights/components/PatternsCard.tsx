@@ -4,7 +4,6 @@ import Scale from "lucide-react-native/icons/scale";
 import { View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
-import { LoadError } from "@/components/feedback/LoadError";
 import { SkeletonRow } from "@/components/feedback/SkeletonRow";
 import { IconBadge, type Tone } from "@/components/illustrations/IconBadge";
 import { Card } from "@/components/layout/Card";
@@ -12,10 +11,8 @@ import { WavyDivider } from "@/components/layout/Divider";
 import { Column, Row } from "@/components/layout/Stack";
 import { Annotation } from "@/components/typography/Annotation";
 import { Text } from "@/components/typography/Text";
-import type { LocalDate } from "@/domain/dates";
 import { formatQuantity } from "@/domain/formatQuantity";
 import { MIN_CHECK_IN_COUNT, type Patterns } from "@/domain/patterns";
-import { usePatterns } from "@/hooks/useInsights";
 import { useProGate } from "@/navigation/ProGate";
 import { createStyleHook } from "@/theme/createStyleHook";
 import { RADIUS, SPACING } from "@/theme/tokens";
@@ -84,7 +81,7 @@ function Clues({ betterClues, worseClues }: PatternsWith<"ready">) {
       <WavyDivider />
       <ClueList title="More often before worse days" tone="accent" clues={worseClues} />
       <Column gap="xxs" style={styles.disclaimer}>
-        <Text variant="caption" weight="semibold">
+        <Text variant="caption">
           These are things that happened together, not causes. Talk to a clinician before cutting
           foods out.
         </Text>
@@ -97,16 +94,15 @@ function Clues({ betterClues, worseClues }: PatternsWith<"ready">) {
   );
 }
 
-function PatternResults({ today }: { today: LocalDate }) {
-  const { data: patterns, isError, refetch } = usePatterns(today);
-  if (isError) return <LoadError onRetry={refetch} />;
+function PatternResults({ patterns }: { patterns: Patterns | null }) {
   if (!patterns) return <SkeletonRow />;
   if (patterns.status === "tooFewCheckIns") return <CheckInProgress {...patterns} />;
   if (patterns.status === "noComparison") return <NoComparison {...patterns} />;
   return <Clues {...patterns} />;
 }
 
-export function PatternsCard({ today }: { today: LocalDate }) {
+/** `patterns` is `null` while it loads. */
+export function PatternsCard({ patterns }: { patterns: Patterns | null }) {
   const styles = useStyles();
   const { isPro, requirePro } = useProGate();
   return (
@@ -118,7 +114,7 @@ export function PatternsCard({ today }: { today: LocalDate }) {
         <Annotation>clues, not diagnoses</Annotation>
       </Row>
       {isPro ? (
-        <PatternResults today={today} />
+        <PatternResults patterns={patterns} />
       ) : (
         <>
           <Notice

@@ -45,7 +45,7 @@ export function TopSources({ sources }: { sources: readonly FiberSource[] }) {
 }
 
 const styles = StyleSheet.create({
-  source: { paddingBottom: SPACING.xxs },
+  source: { paddingTop: 2, paddingBottom: SPACING.xxs },
   name: { flex: 1 },
   percent: { minWidth: 36 },
 });
