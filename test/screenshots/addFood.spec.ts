@@ -1,9 +1,8 @@
 import { SAMPLE_BARCODES, UNKNOWN_BARCODE } from "../../dev/fakes/sampleProducts";
 
-import { expect, test } from "./fixtures";
+import { getButton, searchFoods } from "../playwright/controls";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-const searchFoods = (page, query) => page.getByLabel("Search foods").fill(query);
+import { expect, test } from "./fixtures";
 
 async function openAddFood(page, openPreview, settings) {
   await openPreview({ scenario: "empty", ...settings });

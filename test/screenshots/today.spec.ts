@@ -1,6 +1,6 @@
-import { expect, test } from "./fixtures";
+import { getButton } from "../playwright/controls";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
+import { expect, test } from "./fixtures";
 
 async function logManualEntry(page, fiberG, name) {
   await getButton(page, "Add food").click();
