@@ -30,11 +30,8 @@ async function startLookupApi() {
     await importFoods(config.databaseUrl, SAMPLE_PRODUCTS);
     return server;
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    throw new Error(
-      `The lookup API did not start: ${message || code}\n` +
-        "Check that PostgreSQL runs at DATABASE_URL, or unset it to use the fake FoodSource.",
-    );
+    throw new Error(`${(error as Error).message}
+Unset DATABASE_URL to use the fake FoodSource.`);
   }
 }
 
