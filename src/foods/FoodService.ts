@@ -83,11 +83,16 @@ export function createFoodService({
       };
     },
 
-    /** Searches the phone only. A food appears in one of the two lists. */
-    async searchLocal(query: string, scope: SearchScope): Promise<LocalMatches> {
+    /**
+     * Searches the phone only. A food appears in one of the two lists. Weak bundled matches are
+     * included only while `isOffline`, because they would be listed above better remote ones.
+     */
+    async searchLocal(query: string, scope: SearchScope, isOffline = false): Promise<LocalMatches> {
       const [userFoods, bundledFoods] = await Promise.all([
         loadUserFoods(),
-        scope === "catalog" ? bundledCatalog.search(query, MAX_BUNDLED_MATCH_COUNT) : [],
+        scope === "catalog"
+          ? bundledCatalog.search(query, MAX_BUNDLED_MATCH_COUNT, { includeWeakMatches: isOffline })
+          : [],
       ]);
       const userMatches = userFoods.search(query).filter((record) => isInScope(record, scope));
       const matchedIds = new Set(userMatches.map(({ food }) => food.id));

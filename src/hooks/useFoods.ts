@@ -53,11 +53,15 @@ export function useFoodSuggestions(scope: SearchScope, isEnabled: boolean) {
   });
 }
 
-export function useLocalMatches(query: string, scope: SearchScope, isEnabled: boolean) {
+export function useLocalMatches(
+  query: string,
+  scope: SearchScope,
+  { isEnabled, isOffline }: { isEnabled: boolean; isOffline: boolean },
+) {
   const { foodService } = useStorage();
   return useQuery({
-    queryKey: [LOCAL_LIST_QUERY_KEY, "matches", scope, query],
-    queryFn: () => foodService.searchLocal(query, scope),
+    queryKey: [LOCAL_LIST_QUERY_KEY, "matches", scope, query, isOffline],
+    queryFn: () => foodService.searchLocal(query, scope, isOffline),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });

@@ -15,13 +15,13 @@ export function useFoodList(query: string, scope: SearchScope) {
   const isSearching = query !== "";
   const hasStoppedTyping = useDebouncedValue(query, REMOTE_SEARCH_DELAY_MS) === query;
   const suggestions = useFoodSuggestions(scope, isFocused && !isSearching);
-  const local = useLocalMatches(query, scope, isFocused && isSearching);
   const remote = useRemoteMatches(query, scope, isFocused && isSearching && hasStoppedTyping);
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
 
   // The last settled lookup decides, so that the offline notice does not blink on each keystroke.
   const [isOffline, setIsOffline] = useState(false);
   if (!remote.isPending && remote.isError !== isOffline) setIsOffline(remote.isError);
+  const local = useLocalMatches(query, scope, { isEnabled: isFocused && isSearching, isOffline });
 
   function listItems(): FoodListItem[] | undefined {
     if (!isSearching) return suggestions.data && listSuggestionItems(suggestions.data);
