@@ -26,6 +26,8 @@ export async function waitForSheetAnimation() {
 }
 
 export async function openSheet(buttonName) {
+  // Mocked native views have no node handle, and the sheet's scroll view warns without one.
+  jest.spyOn(jest.requireActual("react-native"), "findNodeHandle", "get").mockReturnValue(() => 1);
   await pressButton(buttonName);
   await emitSheetLayout();
   await waitForSheetAnimation();

@@ -6,7 +6,7 @@ async function openInsights(page, periodLabel = "7 days") {
   await expect(page.getByRole("heading", { name: "Patterns" })).toBeAttached();
 }
 
-function scrollToCard(page, name) {
+function scrollToHeading(page, name) {
   return page.getByRole("heading", { name, exact: true }).evaluate((element) => {
     element.style.scrollMarginTop = "32px";
     element.scrollIntoView();
@@ -20,11 +20,12 @@ for (const scenario of ["typical", "ramp"]) {
     await openPreview({ scenario, entitlement: "pro" });
     for (const [period, label] of Object.entries(PERIOD_LABELS)) {
       await openInsights(page, label);
+      await scrollToHeading(page, "Insights");
       await capture(`insights-${scenario}-${period}`);
-      await scrollToCard(page, "Comfort");
+      await scrollToHeading(page, "Comfort");
       await capture(`insights-${scenario}-${period}-gut`);
     }
-    await scrollToCard(page, "Patterns");
+    await scrollToHeading(page, "Patterns");
     await capture(`insights-${scenario}-patterns`);
   });
 }
@@ -32,7 +33,7 @@ for (const scenario of ["typical", "ramp"]) {
 test("Insights over five years, with a month selected", async ({ page, openPreview, capture }) => {
   await openPreview({ scenario: "five-years", entitlement: "pro" });
   await openInsights(page, "1 year");
-  await scrollToCard(page, "Fiber");
+  await scrollToHeading(page, "Fiber");
   await page.getByRole("slider", { name: "Fiber chart" }).tap();
   await expect(page.getByText(/ g a day$/)).toBeVisible();
   await capture("insights-five-years-selected");
@@ -44,7 +45,7 @@ test("Insights without Pro", async ({ page, openPreview, capture }) => {
   await openPreview({ scenario: "typical" });
   await openInsights(page);
   await capture("insights-free");
-  await scrollToCard(page, "Patterns");
+  await scrollToHeading(page, "Patterns");
   await capture("insights-patterns-locked");
 });
 
@@ -62,6 +63,6 @@ test("Insights from empty to one point", async ({ page, openPreview, capture }) 
   await page.getByRole("button", { name: /^Add Pear/ }).click();
   await openInsights(page);
   await capture("insights-one-point");
-  await scrollToCard(page, "Patterns");
+  await scrollToHeading(page, "Patterns");
   await capture("insights-patterns-progress");
 });

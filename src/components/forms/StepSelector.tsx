@@ -45,12 +45,12 @@ export function StepSelector(props: StepSelectorProps) {
   }
 
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: 10,
     onActivate: ({ x }) => (getIndexAt(x) === index ? onReselect?.() : onChange(getIndexAt(x))),
   });
   const drag = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-8, 8],
     onUpdate: ({ x }) => selectIndex(getIndexAt(x)),

@@ -61,7 +61,7 @@ const useStyles = createStyleHook((colors) => ({
     height: TRACK_HEIGHT,
     borderRadius: RADIUS.round,
   },
-  track: { right: -TRACK_HEIGHT / 2, backgroundColor: colors.surfaceMuted },
+  track: { right: -TRACK_HEIGHT / 2, backgroundColor: colors.border },
   fill: { backgroundColor: colors.chartComfort },
   tick: {
     width: TICK_SIZE,

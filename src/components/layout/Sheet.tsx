@@ -18,7 +18,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/theme/createStyleHook";
-import { RADIUS, SPACING } from "@/theme/tokens";
+import { RADIUS, TOUCH_TARGET } from "@/theme/tokens";
 
 import { ConfirmDialog } from "../feedback/ConfirmDialog";
 import { PaperTexture } from "../illustrations/PaperTexture";
@@ -88,15 +88,21 @@ export function Sheet({ label, onClosed, children }: SheetProps) {
   const closeSheet = useCloseSheet();
   const modalRef = useRef<BottomSheetModal>(null);
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [discardStep, setDiscardStep] = useState<"asking" | "confirmed" | null>(null);
   useCoverScreens();
   useEffect(() => modalRef.current?.present(), []);
 
   function requestClose() {
     if (!hasUnsavedText) return closeSheet();
     Keyboard.dismiss();
-    setIsConfirming(true);
+    setDiscardStep("asking");
   }
+
+  // A closing sheet ignores new children, so it closes after the render that removes the dialog.
+  const onDiscard = useEffectEvent(closeSheet);
+  useEffect(() => {
+    if (discardStep === "confirmed") onDiscard();
+  }, [discardStep]);
 
   const onBackPress = useEffectEvent(requestClose);
   useEffect(() => {
@@ -111,46 +117,43 @@ export function Sheet({ label, onClosed, children }: SheetProps) {
   // Android's window is edge to edge and does not resize for the keyboard, so the default
   // `android_keyboardInputMode`, with which the sheet moves itself, is the right one.
   return (
-    <>
-      <BottomSheetModal
-        ref={modalRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        topInset={insets.top + SPACING.xs}
-        activeOffsetY={DRAG_THRESHOLD}
-        failOffsetX={DRAG_THRESHOLD}
-        enablePanDownToClose={!hasUnsavedText}
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        backdropComponent={(props) => <Backdrop {...props} onPress={requestClose} />}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        onDismiss={onClosed}
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      // The backdrop stays large enough to tap, because it is the exit while a swipe is disabled.
+      topInset={insets.top + TOUCH_TARGET}
+      activeOffsetY={DRAG_THRESHOLD}
+      failOffsetX={DRAG_THRESHOLD}
+      enablePanDownToClose={!hasUnsavedText}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      backdropComponent={(props) => <Backdrop {...props} onPress={requestClose} />}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={onClosed}
+    >
+      <View
+        role="dialog"
+        aria-label={label}
+        collapsable={false}
+        onAccessibilityEscape={requestClose}
+        style={styles.fill}
       >
-        <View
-          role="dialog"
-          aria-label={label}
-          onAccessibilityEscape={requestClose}
-          style={styles.fill}
-        >
-          <SetHasUnsavedTextContext value={setHasUnsavedText}>{children}</SetHasUnsavedTextContext>
-        </View>
-      </BottomSheetModal>
-      {isConfirming && (
+        <SetHasUnsavedTextContext value={setHasUnsavedText}>{children}</SetHasUnsavedTextContext>
+      </View>
+      {discardStep === "asking" && (
         <ConfirmDialog
           title="Discard your note?"
           message="What you wrote hasn't been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={() => {
-            setIsConfirming(false);
-            closeSheet();
-          }}
-          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => setDiscardStep("confirmed")}
+          onCancel={() => setDiscardStep(null)}
         />
       )}
-    </>
+    </BottomSheetModal>
   );
 }
 

@@ -1,5 +1,4 @@
 import { Fragment } from "react";
-import { View } from "react-native";
 
 import { Badge } from "@/components/feedback/Badge";
 import { DashedDivider } from "@/components/layout/Divider";
@@ -7,6 +6,7 @@ import { Column, Row } from "@/components/layout/Stack";
 import { Text } from "@/components/typography/Text";
 import type { Clue } from "@/domain/patterns";
 import { createStyleHook } from "@/theme/createStyleHook";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 import { formatEatenFood } from "../insightLabels";
 
@@ -16,46 +16,50 @@ type ClueTone = "primary" | "accent";
 
 function ClueRow({ clue, tone }: { clue: Clue; tone: ClueTone }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { food, goodDays, badDays, isSignificant } = clue;
   const name = formatEatenFood(food);
   const verdict = isSignificant ? "steady clue" : "could be chance";
   const betterCounts = `${goodDays.count} of ${goodDays.totalCount} better`;
   const worseCounts = `${badDays.count} of ${badDays.totalCount} worse`;
   return (
-    <Row
+    <Column
       accessible
       role="group"
       aria-label={`${name}, ${verdict}: before ${betterCounts} days and ${worseCounts} days`}
-      gap="xs"
+      style={styles.clue}
     >
-      <Column isFlexible>
-        <Row isWrapping style={styles.nameRow}>
-          <Text
-            variant={isSignificant ? "body" : "label"}
-            weight={isSignificant ? "bold" : "semibold"}
-            color={isSignificant ? "text" : "textMuted"}
-            numberOfLines={3}
-            style={styles.name}
-          >
-            {name}
+      <Row isWrapping style={styles.nameRow}>
+        <Text
+          variant={isSignificant ? "body" : "label"}
+          weight={isSignificant ? "bold" : "semibold"}
+          color={isSignificant ? "text" : "textMuted"}
+          numberOfLines={3}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        {isSignificant ? (
+          <Badge text={verdict} tone={tone} />
+        ) : (
+          <Text variant="caption" color="textMuted" style={styles.chance}>
+            {verdict}
           </Text>
-          {isSignificant ? (
-            <Badge text={verdict} tone={tone} />
-          ) : (
-            <Text variant="caption" color="textMuted" style={styles.chance}>
-              {verdict}
-            </Text>
-          )}
-        </Row>
-        <Text variant="caption" color="textMuted">
+        )}
+      </Row>
+      <Row gap="xxs">
+        <Text variant="caption" color="textMuted" style={styles.counts}>
           before {betterCounts}, {worseCounts}
         </Text>
-      </Column>
-      <View style={[styles.bars, !isSignificant && styles.quietBars]}>
-        <ShareBar share={goodDays.count / goodDays.totalCount} color="primary" />
-        <ShareBar share={badDays.count / badDays.totalCount} color="accent" />
-      </View>
-    </Row>
+        <Column
+          gap="xxs"
+          style={[{ width: isCompact ? 30 : 76 }, !isSignificant && styles.quietBars]}
+        >
+          <ShareBar share={goodDays.count / goodDays.totalCount} color="primary" />
+          <ShareBar share={badDays.count / badDays.totalCount} color="accent" />
+        </Column>
+      </Row>
+    </Column>
   );
 }
 
@@ -87,7 +91,8 @@ export function ClueList({ title, tone, clues }: ClueListProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  nameRow: { columnGap: 6 },
+  clue: { gap: 2 },
+  nameRow: { columnGap: 6, rowGap: 2 },
   name: { flexShrink: 1 },
   chance: {
     paddingHorizontal: 7,
@@ -96,6 +101,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.border,
     borderRadius: 10,
   },
-  bars: { width: "19%", gap: 4 },
+  counts: { flex: 1 },
   quietBars: { opacity: 0.45 },
 }));

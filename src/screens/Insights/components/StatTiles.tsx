@@ -12,6 +12,7 @@ import type { Insights, Summary } from "@/domain/insights";
 import { PERIOD_DAY_COUNTS } from "@/domain/periods";
 import { computePercent } from "@/domain/statistics";
 import { SPACING } from "@/theme/tokens";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 const MIN_TILE_WIDTH = 84;
 
@@ -66,6 +67,7 @@ interface StatTileProps {
 
 /** A change has one color in both directions: less is not a failure, and more not always better. */
 function StatTile({ stat, value, change, flexBasis }: StatTileProps) {
+  const isCompact = useIsCompact();
   const valueText = value === null ? null : stat.formatValue(value);
   const changeText = change ? stat.formatChange(Math.abs(change)) : "no change";
   const direction = change ? (change > 0 ? "up " : "down ") : "";
@@ -80,7 +82,12 @@ function StatTile({ stat, value, change, flexBasis }: StatTileProps) {
       <Text variant="heading" color={valueText === null ? "textMuted" : "text"}>
         {valueText ?? "–"}
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={isCompact && styles.compactLabel}
+      >
         {stat.label}
       </Text>
       {change !== null && (
@@ -123,5 +130,6 @@ export function StatTiles({ insights, hasChanges }: { insights: Insights; hasCha
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: "center", paddingVertical: SPACING.sm, paddingHorizontal: 2 },
+  compactLabel: { fontSize: 12 },
   change: { gap: 2, marginTop: 2 },
 });
