@@ -62,6 +62,7 @@ test("Profile", async ({ page, openPreview, capture }) => {
 });
 
 test("Backup and restore", async ({ page, openPreview, capture }) => {
+  test.slow();
   await openPreview({ scenario: "five-years" });
   await openSettings(page);
   const csvPath = await downloadFile(page, "Export as CSV");

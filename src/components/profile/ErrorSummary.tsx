@@ -2,7 +2,8 @@ import { useFormState } from "react-hook-form";
 
 import type { ProfileFieldName, ProfileFormValues } from "@/domain/profileForm";
 
-import { Text } from "../typography/Text";
+import { Badge } from "../feedback/Badge";
+import { Column } from "../layout/Stack";
 
 const FIELD_NOUNS: Record<ProfileFieldName, string> = {
   age: "age",
@@ -19,8 +20,8 @@ export function ErrorSummary({ fieldNames }: { fieldNames: ProfileFieldName[] })
   const nouns = fieldNames.filter((name) => errors[name]).map((name) => FIELD_NOUNS[name]);
   if (nouns.length === 0) return null;
   return (
-    <Text variant="label" color="destructive" align="center">
-      Check above: {nouns.join(", ")}
-    </Text>
+    <Column align="center">
+      <Badge tone="accent" text={`Please check: ${nouns.join(", ")}`} />
+    </Column>
   );
 }

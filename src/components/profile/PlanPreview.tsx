@@ -50,7 +50,7 @@ export function PlanPreview({ plan, isGutSensitive, characterId }: PlanPreviewPr
             <Text variant="overline" color="textMuted">
               Your daily range
             </Text>
-            <Row accessible align="baseline" gap="xxs">
+            <Row accessible align="baseline" gap="xxs" isWrapping>
               <Text variant="display">{formatRange(plan)}</Text>
               <Text color="textMuted">g</Text>
             </Row>

@@ -16,7 +16,7 @@ import { RangeRules } from "./components/RangeRules";
 
 export function AboutScreen() {
   return (
-    <Page title="Privacy and sources">
+    <Page title="Good to know">
       <Column>
         <SectionHeader title="Your privacy" />
         <ListCard>

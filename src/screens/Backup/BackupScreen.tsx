@@ -31,7 +31,7 @@ export function BackupScreen({ navigation }: RootScreenProps<"Backup">) {
   });
 
   return (
-    <Page title="Back up and restore">
+    <Page title="Backups">
       <Card hasTape style={styles.card}>
         <Column gap="xxs">
           <Row justify="space-between" isWrapping>

@@ -89,7 +89,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<"EditProfile">
           </Column>
         )}
         <Text variant="caption" color="textMuted" align="center">
-          Changes apply from today. Earlier days keep the range they had.
+          Changes apply from today.{"\n"}Earlier days keep the range they had.
         </Text>
       </Page>
       {discardDialog}

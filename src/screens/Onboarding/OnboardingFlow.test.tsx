@@ -50,7 +50,7 @@ it("names each missing answer and stays on the step", async () => {
   await pressButton("Continue");
 
   expect(screen.getByText("Enter your age.")).toBeOnTheScreen();
-  expect(screen.getByText("Check above: age, gender, diet")).toBeOnTheScreen();
+  expect(screen.getByText("Please check: age, gender, diet")).toBeOnTheScreen();
   expect(screen.getByRole("progressbar", { name: "Step 1 of 4" })).toBeOnTheScreen();
 });
 
@@ -61,7 +61,7 @@ it("withdraws an error when its answer changes", async () => {
   await typeText("Age", "3");
 
   expect(screen.queryByText("Enter your age.")).not.toBeOnTheScreen();
-  expect(screen.getByText("Check above: gender, diet")).toBeOnTheScreen();
+  expect(screen.getByText("Please check: gender, diet")).toBeOnTheScreen();
 });
 
 it("keeps the answers when going back and forward", async () => {

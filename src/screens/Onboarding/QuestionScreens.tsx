@@ -9,6 +9,7 @@ import { PersonalFields } from "@/components/profile/PersonalFields";
 import { Annotation } from "@/components/typography/Annotation";
 import { FREE_CHARACTER_ID, HEALTH_GOALS } from "@/domain/profile";
 import { profileFormSchema, type ProfileFormValues } from "@/domain/profileForm";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 import { ContinueButton } from "./components/ContinueButton";
 import { Step } from "./components/Step";
@@ -30,6 +31,7 @@ export function PersonalScreen({ navigation }: OnboardingScreenProps<"Personal">
 }
 
 export function GoalsScreen({ navigation }: OnboardingScreenProps<"Goals">) {
+  const isCompact = useIsCompact();
   const goals = useWatch<ProfileFormValues, "goals">({ name: "goals" });
   const openPace = () => navigation.navigate("Pace");
   return (
@@ -41,7 +43,9 @@ export function GoalsScreen({ navigation }: OnboardingScreenProps<"Goals">) {
     >
       <GoalsField />
       <Column align="center" style={styles.illustration}>
-        <Character id={FREE_CHARACTER_ID} size={170} fill={goals.length / HEALTH_GOALS.length} />
+        {!isCompact && (
+          <Character id={FREE_CHARACTER_ID} size={170} fill={goals.length / HEALTH_GOALS.length} />
+        )}
         <Annotation align="center">they shape notes, not numbers</Annotation>
       </Column>
     </Step>

@@ -25,7 +25,7 @@ const PROMISES = [
 const TALL_WINDOW_HEIGHT = 740;
 
 export function WelcomeScreen({ navigation }: OnboardingScreenProps<"Welcome">) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isTall = height >= TALL_WINDOW_HEIGHT;
   return (
     <Screen
@@ -44,8 +44,8 @@ export function WelcomeScreen({ navigation }: OnboardingScreenProps<"Welcome">) 
       <ScreenScrollView contentContainerStyle={styles.content}>
         <Column gap={isTall ? "md" : "xs"}>
           <Column align="center">
-            <WelcomeScene height={isTall ? 268 : height * 0.25} />
-            <Text variant="display" role="heading">
+            <WelcomeScene height={isTall ? Math.min(width * 0.68, 300) : height * 0.25} />
+            <Text variant="display" role="heading" numberOfLines={1} adjustsFontSizeToFit>
               Understory
             </Text>
             <Annotation align="center">a field journal for your gut</Annotation>

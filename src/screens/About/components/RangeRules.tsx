@@ -31,31 +31,18 @@ export function RangeRules() {
   return (
     <Card style={styles.card}>
       <Column gap="xs">
-        <Row aria-hidden>
-          <Text variant="overline" color="textMuted" style={styles.label}>
-            Target
-          </Text>
-          {[`Under ${OLDER_ADULT_AGE}`, `Age ${OLDER_ADULT_AGE}+`].map((ages) => (
-            <Text key={ages} variant="overline" color="textMuted" align="right" style={styles.cell}>
-              {ages}
-            </Text>
-          ))}
-        </Row>
+        <Text variant="overline" color="textMuted">
+          Daily target
+        </Text>
         {TARGET_ROWS.map(({ label, younger, older }) => (
-          <Row
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${younger} g under age ${OLDER_ADULT_AGE}, then ${older} g`}
-          >
-            <Text weight="semibold" style={styles.label}>
-              {label}
-            </Text>
-            {[younger, older].map((targetG, index) => (
-              <Text key={index} variant="subheading" align="right" style={styles.cell}>
-                {targetG} g
+          <Row key={label} accessible justify="space-between" isWrapping>
+            <Text weight="semibold">{label}</Text>
+            <Text variant="subheading">
+              {younger} g
+              <Text variant="label" weight="regular" color="textMuted">
+                {older === younger ? " at any age" : `, ${older} g from age ${OLDER_ADULT_AGE}`}
               </Text>
-            ))}
+            </Text>
           </Row>
         ))}
       </Column>
@@ -71,6 +58,4 @@ export function RangeRules() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  label: { flex: 3 },
-  cell: { flex: 2 },
 });

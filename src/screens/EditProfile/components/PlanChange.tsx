@@ -27,7 +27,12 @@ export function PlanChange({ currentPlan, newPlan }: PlanChangeProps) {
   if (newText === currentText) return null;
   return (
     <View accessible aria-live="polite" style={styles.panel}>
-      <Text variant="subheading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant="subheading"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         New: {newText}
       </Text>
       <Text
@@ -49,6 +54,7 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderStyle: "dashed",
     borderColor: colors.primary,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -8px 12px 4px ${colors.background}`,
   },
 }));
