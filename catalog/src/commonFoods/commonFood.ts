@@ -4,6 +4,11 @@ export type CommonFood = {
   name: string;
   /** Regional and everyday names. Plurals and misspellings are left to the ranker. */
   aliases: readonly string[];
+  /**
+   * Brands and similar foods for which this one is a fair estimate. Unlike an alias, such a name
+   * ranks the food below every record that really has the name.
+   */
+  relatedNames: readonly string[];
   /** The first serving is the default. */
   servings: readonly { label: string; grams: number }[];
 };
@@ -14,10 +19,11 @@ export type CommonFoodRow = readonly [
   name: string,
   gramsByLabel: Readonly<Record<string, number>>,
   aliases?: readonly string[],
+  relatedNames?: readonly string[],
 ];
 
 export function createCommonFood(row: CommonFoodRow): CommonFood {
-  const [ndbNumber, name, gramsByLabel, aliases = []] = row;
+  const [ndbNumber, name, gramsByLabel, aliases = [], relatedNames = []] = row;
   const servings = Object.entries(gramsByLabel).map(([label, grams]) => ({ label, grams }));
-  return { ndbNumber, name, aliases, servings };
+  return { ndbNumber, name, aliases, relatedNames, servings };
 }

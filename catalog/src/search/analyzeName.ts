@@ -8,14 +8,14 @@ export type NameAnalysis = {
 };
 
 /** Minor anywhere in a name. */
-const getFillerTerms = createLazyTermSet(`100 all brand classic flavor flavored fresh natural nfs
-  ns organic original plain premium raw regular style traditional`);
+const getFillerTerms = createLazyTermSet(`100 all brand chunk classic cut flavor flavored floret
+  fresh natural nfs ns organic original piece plain premium raw regular spear style traditional`);
 
 /** Minor after the first comma: "Yogurt, frozen" is yogurt, and "Frozen yogurt" is not. */
 const getQualifierTerms = createLazyTermSet(`added average baked boiled boneless bottled broiled
   canned chain chopped commercial commercially common cooked cooking crust drained dried dry eat
   eaten enriched fast fat flesh food form fortified frozen grilled heat heated home homemade
-  ingredient kernel large liquid made mature meat medium method moist no not only peel prepared
+  ingredient kernel large liquid made mature medium method moist no not only peel prepared
   ready recipe restaurant ripe roasted round salt salted seed serve skin skinless sliced small solid
   source species steamed topping type uncooked unenriched unheated unprepared unsalted unspecified
   unsweetened variety water whole without year`);

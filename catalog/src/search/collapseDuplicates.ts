@@ -2,7 +2,10 @@ import type { SearchDocument } from "./document.ts";
 import { sortByScore, type RankedCandidate } from "./rankCandidates.ts";
 import { createLazyTermSet } from "./terms.ts";
 
-const MAX_OUTLIER_COST = 0.6;
+const MAX_OUTLIER_COST = 0.8;
+/** A name with fewer products than this is compared with the best matches of any name. */
+const MIN_SAMPLE_SIZE = 5;
+const FALLBACK_SAMPLE_SIZE = 15;
 const AGREEMENT_BONUS = 0.08;
 /** Each further brand of the same product drops by this much, which lets other foods through. */
 const REPEATED_NAME_COST = 0.3;
@@ -32,26 +35,30 @@ function isDuplicate(document: SearchDocument, kept: SearchDocument): boolean {
   return computeDeviation(document.fiber, kept.fiber) <= MAX_DUPLICATE_DEVIATION;
 }
 
-/** Favors the products whose fiber agrees with the others of their name, as labels have errors. */
-function scoreAgreement(products: RankedCandidate[]): RankedCandidate[] {
-  const fibers = products.flatMap(({ document }) => document.fiber ?? []).sort((a, b) => a - b);
-  const median = fibers[Math.floor(fibers.length / 2)];
-  if (median === undefined) return products;
+function getFibers(products: RankedCandidate[]): number[] {
+  return products.flatMap(({ document }) => document.fiber ?? []);
+}
 
-  const bonus = AGREEMENT_BONUS * Math.log(fibers.length);
-  const rescored = products.map((product) => {
+/** Favors the products whose fiber agrees with similar products', as labels have errors. */
+function scoreAgreement(group: RankedCandidate[], fallbackFibers: number[]): RankedCandidate[] {
+  const fibers = getFibers(group);
+  const sample = fibers.length < MIN_SAMPLE_SIZE ? [...fibers, ...fallbackFibers] : fibers;
+  const median = sample.sort((first, second) => first - second)[Math.floor(sample.length / 2)] ?? 0;
+
+  const bonus = AGREEMENT_BONUS * Math.log(group.length);
+  const rescored = group.map((product) => {
     const deviation = computeDeviation(product.document.fiber ?? median, median);
     return { ...product, score: product.score + bonus - Math.min(deviation, MAX_OUTLIER_COST) };
   });
   return sortByScore(rescored);
 }
 
-function collapseGroup(group: RankedCandidate[]): RankedCandidate[] {
-  if (group.length === 1) return group;
+function collapseGroup(group: RankedCandidate[], fallbackFibers: number[]): RankedCandidate[] {
   const isProduct = group[0]?.document.scope === "product";
+  if (!isProduct && group.length === 1) return group;
   const keptByVariant = new Map<string, SearchDocument[]>();
   const rows: RankedCandidate[] = [];
-  for (const candidate of isProduct ? scoreAgreement(group) : group) {
+  for (const candidate of isProduct ? scoreAgreement(group, fallbackFibers) : group) {
     const variantKey = getVariantKey(candidate.document);
     const kept = keptByVariant.get(variantKey) ?? [];
     if (kept.some((document) => isDuplicate(candidate.document, document))) continue;
@@ -71,5 +78,9 @@ export function collapseDuplicates(ranked: RankedCandidate[]): RankedCandidate[]
     if (group === undefined) groups.set(nameKey, [candidate]);
     else group.push(candidate);
   }
-  return sortByScore(Array.from(groups.values()).flatMap(collapseGroup));
+  const products = ranked.filter(({ document }) => document.scope === "product");
+  const fallbackFibers = getFibers(products.slice(0, FALLBACK_SAMPLE_SIZE));
+  return sortByScore(
+    Array.from(groups.values()).flatMap((group) => collapseGroup(group, fallbackFibers)),
+  );
 }

@@ -1,15 +1,17 @@
 import { COMMON_FOODS } from "../commonFoods/index.ts";
-import { createLazy, extractTerms, removeDuplicates } from "./terms.ts";
+import { createLazy, extractTerms } from "./terms.ts";
 
 const getIndexById = createLazy(
   () => new Map(COMMON_FOODS.map((food, index) => [food.ndbNumber, index])),
 );
 
-/** Every term of a common food's name or aliases, each with a space on both sides. */
-const getTermList = createLazy(() => {
-  const text = COMMON_FOODS.map((food) => `${food.name} ${food.aliases.join(" ")}`).join(" ");
-  return ` ${removeDuplicates(extractTerms(text)).join(" ")} `;
+const getTerms = createLazy(() => {
+  const names = COMMON_FOODS.flatMap((food) => [food.name, ...food.aliases]);
+  return new Set(extractTerms(names.join(" ")));
 });
+
+/** The same terms, each after a space, so that one substring search finds a prefix. */
+const getTermList = createLazy(() => ` ${Array.from(getTerms()).join(" ")}`);
 
 /** Returns the food's index in `COMMON_FOODS`, or `undefined` when it is not a common food. */
 export function findCommonFoodIndex(id: string): number | undefined {
@@ -20,8 +22,9 @@ export function isCommonFood(id: string): boolean {
   return getIndexById().has(id);
 }
 
+/** Returns whether `term` is in the name or an alias of a common food. */
 export function isCommonTerm(term: string): boolean {
-  return getTermList().includes(` ${term} `);
+  return getTerms().has(term);
 }
 
 export function isCommonPrefix(prefix: string): boolean {

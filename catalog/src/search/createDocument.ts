@@ -1,6 +1,5 @@
 import { COMMON_FOODS, type CommonFood } from "../commonFoods/index.ts";
 import type { Food } from "../food.ts";
-import { splitWords } from "../text/foldText.ts";
 import {
   analyzeCommonName,
   analyzeGenericName,
@@ -8,8 +7,9 @@ import {
   analyzeProductName,
   type NameAnalysis,
 } from "./analyzeName.ts";
+import { getBrandForms, getChainForms, removeBrand } from "./brands.ts";
 import { findCommonFoodIndex } from "./commonFoodLookup.ts";
-import type { SearchDocument } from "./document.ts";
+import { DRINKS_SECTION, type SearchDocument } from "./document.ts";
 import { createLazyTermSet, extractTerms, removeDuplicates, stemWord } from "./terms.ts";
 
 /** A food with the ranking signals that only some publishers supply. */
@@ -24,7 +24,7 @@ export type IndexedFood = Pick<
   category?: string | null;
 };
 
-type Description = Omit<SearchDocument, "fiber">;
+type Description = Omit<SearchDocument, "fiber" | "relatedTerms"> & { relatedTerms?: string[] };
 
 // Priors are in the ranker's unit: 1 is the cost of one word that the query did not ask for.
 const COMMON_PRIOR = 3.5;
@@ -33,11 +33,12 @@ const GENERIC_PRIOR = 1;
 const POPULARITY_WEIGHT = 0.1;
 const UNKNOWN_FIBER_COST = 3;
 const MINOR_TERM_COST = 0.04;
+const PRODUCT_MINOR_TERM_COST = 0.08;
+const CROWDSOURCED_COST = 0.5;
 const PRESERVED_FORM_COST = 0.3;
 const MENU_SECTION_COST = 0.1;
 
-const MAX_BRAND_TERMS = 8;
-const MAX_KEYWORDS = 24;
+const MAX_RELATED_TERMS = 24;
 
 /** Main dishes are section 0. An item without a category is listed with the sides. */
 const MENU_SECTIONS = new Map([
@@ -49,17 +50,13 @@ const MENU_SECTIONS = new Map([
   ["Baked Goods", 2],
   ["Desserts", 2],
   ["Toppings & Ingredients", 3],
-  ["Beverages", 4],
+  ["Beverages", DRINKS_SECTION],
 ]);
 const SIDES_SECTION = 1;
 
 const getPreservedTerms = createLazyTermSet("canned dried dry frozen uncooked unprepared");
 const getCookedTerms = createLazyTermSet("baked boiled cooked fried grilled roasted steamed");
 const getSizeTerms = createLazyTermSet("large medium small");
-/** Words that people leave off the end of a brand: "Panera" is Panera Bread. */
-const getBrandSuffixTerms = createLazyTermSet(`bakery barbecue barbeque best brand bread brewhouse
-  bros burger chicken co company corp corporation deli donuts express food general grill inc italian
-  juice llc ltd organic pit pizza restaurant sandwich shop southwest steakhouse store subs usa`);
 
 function computeFormCost(minorTerms: string[]): number {
   const isPreserved = minorTerms.some((term) => getPreservedTerms().has(term));
@@ -99,6 +96,7 @@ function describeCommonFood(food: CommonFood, index: number): Description {
       ...[ownName, ...aliases].flatMap((name) => name.minorTerms),
       ...getImpliedTerms(food),
     ],
+    relatedTerms: extractTerms(food.relatedNames.join(" ")),
   };
 }
 
@@ -110,35 +108,21 @@ function describeGenericFood({ name, synonyms = [], popularity = 0 }: IndexedFoo
     menuSection: 0,
     names: [significantTerms],
     brands: [],
-    keywords: [...minorTerms, ...extractTerms(synonyms.join(" "))],
+    keywords: minorTerms,
+    relatedTerms: extractTerms(synonyms.join(" ")),
   };
-}
-
-/** Returns the terms of `brand`, then the same without its suffix words when it has any. */
-function getBrandForms(brand: string): string[][] {
-  const terms = removeDuplicates(extractTerms(brand)).slice(0, MAX_BRAND_TERMS);
-  const shortTerms = terms.filter((term, index) => index === 0 || !getBrandSuffixTerms().has(term));
-  if (terms.length === 0) return [];
-  return shortTerms.length < terms.length ? [terms, shortTerms] : [terms];
-}
-
-/** Removes the brand from a name that repeats it, so that it does not count as extra words. */
-function removeBrand(nameTerms: string[], brands: string[][]): string[] {
-  const repeated = brands.at(-1) ?? [];
-  const isRepeated = repeated.every((term) => nameTerms.includes(term));
-  return isRepeated ? nameTerms.filter((term) => !repeated.includes(term)) : nameTerms;
 }
 
 function describeProduct(food: IndexedFood): Description {
   const { significantTerms, minorTerms } = analyzeProductName(food.name);
   const brands = getBrandForms(food.brand ?? "");
-  const completeness =
+  const quality =
     (brands.length > 0 ? 0.15 : 0) +
     (food.servings.length > 0 ? 0.1 : 0) +
-    (food.publisher === "usda" ? 0.1 : 0);
+    (food.publisher === "openFoodFacts" ? -CROWDSOURCED_COST : 0);
   return {
     scope: "product",
-    prior: completeness - minorTerms.length * MINOR_TERM_COST,
+    prior: quality - minorTerms.length * PRODUCT_MINOR_TERM_COST,
     menuSection: 0,
     names: [removeBrand(significantTerms, brands)],
     brands,
@@ -148,18 +132,18 @@ function describeProduct(food: IndexedFood): Description {
 
 function describeRestaurantItem(food: IndexedFood): Description {
   const { significantTerms, minorTerms } = analyzeMenuItemName(food.name);
-  const brands = getBrandForms(food.brand ?? "");
-  const chainWords = splitWords(food.brand ?? "");
-  const joinedForms = chainWords.length > 1 ? [[stemWord(chainWords.join(""))]] : [];
+  const brands = getChainForms(food.brand ?? "");
+  const isStandardSize = minorTerms.includes("medium") || minorTerms.includes("regular");
+  const formCost = (minorTerms.length - (isStandardSize ? 1 : 0)) * MINOR_TERM_COST;
   const menuSection = MENU_SECTIONS.get(food.category ?? "") ?? SIDES_SECTION;
   // USDA's chain items are older than MenuStat's.
   const ageCost = food.publisher === "usda" ? 0.3 : 0;
   return {
     scope: "restaurant",
-    prior: -menuSection * MENU_SECTION_COST - minorTerms.length * MINOR_TERM_COST - ageCost,
+    prior: -menuSection * MENU_SECTION_COST - formCost - ageCost,
     menuSection,
     names: [removeBrand(significantTerms, brands)],
-    brands: [...brands, ...joinedForms],
+    brands,
     keywords: minorTerms,
   };
 }
@@ -173,7 +157,15 @@ function describeFood(food: IndexedFood): Description {
 }
 
 export function createDocument(food: IndexedFood): SearchDocument {
-  const { scope, prior, menuSection, names, brands, keywords } = describeFood(food);
+  const {
+    scope,
+    prior,
+    menuSection,
+    names,
+    brands,
+    keywords,
+    relatedTerms = [],
+  } = describeFood(food);
   const fiber =
     food.fiberPer100g ?? food.servings.find(({ fiberG }) => fiberG !== null)?.fiberG ?? null;
   return {
@@ -183,6 +175,9 @@ export function createDocument(food: IndexedFood): SearchDocument {
     fiber,
     names,
     brands,
-    keywords: removeDuplicates(keywords).slice(0, MAX_KEYWORDS),
+    keywords: removeDuplicates(keywords),
+    relatedTerms: removeDuplicates(relatedTerms)
+      .filter((term) => !keywords.includes(term) && !names.some((name) => name.includes(term)))
+      .slice(0, MAX_RELATED_TERMS),
   };
 }

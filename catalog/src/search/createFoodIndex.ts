@@ -1,6 +1,6 @@
 import type { Food } from "../food.ts";
 import { createDocument } from "./createDocument.ts";
-import { encodeDocument } from "./document.ts";
+import { encodeDocument, getDocumentTerms } from "./document.ts";
 import { getSubstrings, interpretQuery } from "./interpretQuery.ts";
 import { parseQuery } from "./parseQuery.ts";
 import { rankCandidates } from "./rankCandidates.ts";
@@ -20,7 +20,7 @@ function buildIndex(foods: Food[]) {
   const vocabulary: Vocabulary = new Map();
   const entries = foods.map((food) => {
     const document = createDocument(food);
-    for (const term of document.keywords.concat(...document.names, ...document.brands)) {
+    for (const term of getDocumentTerms(document)) {
       vocabulary.set(term, { generic: (vocabulary.get(term)?.generic ?? 0) + 1 });
     }
     const score = scoreUnmatchedDocument(document);

@@ -1,5 +1,5 @@
 import { createDocument, type IndexedFood } from "./createDocument.ts";
-import { encodeDocument, type Scope } from "./document.ts";
+import { encodeDocument, getDocumentTerms, type Scope } from "./document.ts";
 import { scoreMenuItem, scoreUnmatchedDocument } from "./scoreDocument.ts";
 import { removeDuplicates } from "./terms.ts";
 
@@ -21,13 +21,13 @@ const RANKS_PER_SCORE_UNIT: Record<Scope, number> = { generic: 2500, product: 2,
 
 export function createIndexEntry(food: IndexedFood): IndexEntry {
   const document = createDocument(food);
-  const { scope, names, brands, keywords } = document;
+  const { scope, brands, keywords, relatedTerms } = document;
   const chainTerms = scope === "restaurant" ? brands.flat() : [];
   const score = scoreUnmatchedDocument(document);
 
-  const postings = removeDuplicates(keywords.concat(...names, ...brands)).map((term) => {
+  const postings = removeDuplicates(getDocumentTerms(document)).map((term) => {
     // A term outside the name, such as "water" in "Tuna, canned in water", is a weaker match.
-    const keywordCost = keywords.includes(term) ? 1 : 0;
+    const keywordCost = keywords.includes(term) || relatedTerms.includes(term) ? 1 : 0;
     const termScore = chainTerms.includes(term) ? scoreMenuItem(document) : score - keywordCost;
     return { term, rank: Math.round(-termScore * RANKS_PER_SCORE_UNIT[scope]) };
   });

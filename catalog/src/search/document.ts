@@ -1,6 +1,9 @@
 /** The part of the index that holds a food. Each is searched for its own candidates. */
 export type Scope = "generic" | "product" | "restaurant";
 
+/** The last `menuSection`. */
+export const DRINKS_SECTION = 4;
+
 /** What the ranker knows about a food. */
 export type SearchDocument = {
   scope: Scope;
@@ -16,25 +19,40 @@ export type SearchDocument = {
   brands: string[][];
   /** Terms that a query may match, and that cost nothing when it does not. */
   keywords: string[];
+  /** Terms of other foods that this one stands in for. A match on one is a last resort. */
+  relatedTerms: string[];
 };
 
+/** Returns every term by which a query can find `document`. A term may repeat. */
+export function getDocumentTerms({
+  names,
+  brands,
+  keywords,
+  relatedTerms,
+}: SearchDocument): string[] {
+  return keywords.concat(...names, ...brands, relatedTerms);
+}
+
+function encodeTerms(terms: string[]): string {
+  return terms.length === 0 ? "" : ` ${terms.join(" ")} `;
+}
+
 function encodeGroups(groups: string[][]): string {
-  return groups.map((terms) => ` ${terms.join(" ")} `).join("/");
+  return groups.map(encodeTerms).join("/");
 }
 
 function decodeTerms(text: string): string[] {
-  const trimmed = text.trim();
-  return trimmed === "" ? [] : trimmed.split(" ");
+  return text === "" ? [] : text.slice(1, -1).split(" ");
 }
 
 function decodeGroups(text: string): string[][] {
-  return text === "" ? [] : text.split("/").map(decodeTerms);
+  return text.split("/").map(decodeTerms);
 }
 
 /**
  * Returns `document` without its scope as text in which every term, and nothing else, has a space
  * on both sides, so that a database can test for a term or a prefix with a substring search:
- * "0.4|0|6.2| bean black | bush best | canned ".
+ * "0.4|0|6.2| bean black | bush best | canned |".
  */
 export function encodeDocument(document: SearchDocument): string {
   return [
@@ -43,19 +61,22 @@ export function encodeDocument(document: SearchDocument): string {
     document.fiber === null ? "" : Number(document.fiber.toFixed(1)),
     encodeGroups(document.names),
     encodeGroups(document.brands),
-    encodeGroups([document.keywords]),
+    encodeTerms(document.keywords),
+    encodeTerms(document.relatedTerms),
   ].join("|");
 }
 
 export function decodeDocument(scope: Scope, text: string): SearchDocument {
-  const [prior, menuSection, fiber, names = "", brands = "", keywords = ""] = text.split("|");
+  const [prior, menuSection, fiber, names = "", brands = "", keywords = "", relatedTerms = ""] =
+    text.split("|");
   return {
     scope,
     prior: Number(prior),
     menuSection: Number(menuSection),
     fiber: fiber ? Number(fiber) : null,
     names: decodeGroups(names),
-    brands: decodeGroups(brands),
+    brands: brands === "" ? [] : decodeGroups(brands),
     keywords: decodeTerms(keywords),
+    relatedTerms: decodeTerms(relatedTerms),
   };
 }

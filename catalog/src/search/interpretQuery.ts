@@ -15,13 +15,15 @@ export type Interpretation = {
 const MAX_INTERPRETATIONS = 6;
 const MAX_CORRECTIONS_PER_WORD = 3;
 
-const PREFIX_COST = 0.5;
+const PREFIX_COST = 0.9;
 /** "Egg" is a finished word more often than the start of "eggnog". */
 const FINISHED_WORD_PREFIX_COST = 2.7;
-const TYPO_COST = 0.6;
+const TYPO_COST = 0.9;
 const UNCOMMON_CORRECTION_COST = 0.4;
 /** Labels have typos too, so an indexed word is corrected when a neighbor is this much commoner. */
 const MIN_CORRECTION_RATIO = 10;
+/** A word this short is corrected only to a common food's. */
+const MAX_SHORT_WORD_LENGTH = 4;
 const OMITTED_WORD_COST = 2;
 
 /** Returns the likeliest corrections in `vocabulary` for each of the query's suspect words. */
@@ -31,8 +33,9 @@ export function findCorrections(query: Query, vocabulary: Vocabulary): Rewrite[]
     const minCount = countDocuments(vocabulary, typed) * MIN_CORRECTION_RATIO;
     const corrections: Rewrite[] = [];
     for (const term of vocabulary.keys()) {
+      if (typed.length <= MAX_SHORT_WORD_LENGTH && !isCommonTerm(term)) continue;
       const count = countDocuments(vocabulary, term);
-      const typoCount = count >= minCount ? countTypos(typed, term) : null;
+      const typoCount = count >= minCount ? countTypos(typed, term, query.words.length > 1) : null;
       if (typoCount === null) continue;
       const rarityCost =
         (isCommonTerm(term) ? 0 : UNCOMMON_CORRECTION_COST) + 0.3 / Math.sqrt(count);

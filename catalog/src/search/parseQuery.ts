@@ -3,7 +3,7 @@ import { splitWords } from "../text/foldText.ts";
 import { isCommonPrefix, isCommonTerm } from "./commonFoodLookup.ts";
 import { isCorrectable } from "./spelling.ts";
 import { findSynonyms } from "./synonyms.ts";
-import { isStopWord, stemWord } from "./terms.ts";
+import { createLazyTermSet, isStopWord, stemWord } from "./terms.ts";
 
 /** One way to index the query's words from `start` up to, but not including, `end`. */
 export type Rewrite = { start: number; end: number; terms: string[]; cost: number };
@@ -24,10 +24,13 @@ const MIN_PART_LENGTH = 2;
 const MAX_SPLIT_WORD_LENGTH = 20;
 
 const SYNONYM_COST = 0.6;
-const JOIN_COST = 0.2;
+const JOIN_COST = 0.6;
+const QUANTITY_COST = 1;
 const SPLIT_COST = 0.7;
 /** "Pineapple" is rarely meant as "pine apple". */
 const COMMON_WORD_SPLIT_COST = 2;
+
+const getUnitTerms = createLazyTermSet("bowl cup g gram ounce oz piece serving slice tbsp tsp");
 
 /** Returns the searchable words of `text`, separated by spaces; "" when it has none. */
 export function normalizeQuery(text: string): string {
@@ -51,8 +54,18 @@ function createSplits(word: string, index: number): Rewrite[] {
   return splits;
 }
 
+/** Leaves out a leading amount, as in "2 eggs" or "1 cup blueberries". */
+function createQuantityOmissions([first = "", second = ""]: string[]): Rewrite[] {
+  if (!/^\d+$/.test(first)) return [];
+  const end = getUnitTerms().has(stemWord(second)) ? 2 : 1;
+  return [{ start: 0, end, terms: [], cost: QUANTITY_COST }];
+}
+
 function createRewrites(words: string[], start: number): Rewrite[] {
-  const rewrites = createSplits(words[start] ?? "", start);
+  const word = words[start] ?? "";
+  const rewrites = createSplits(word, start);
+  // Only a chain such as Chili's is indexed with its "s".
+  if (word.endsWith("s")) rewrites.push({ start, end: start + 1, terms: [word], cost: 0 });
   for (let end = start + 1; end <= Math.min(start + MAX_PHRASE_LENGTH, words.length); end++) {
     const phrase = words.slice(start, end);
     if (phrase.length === 1) rewrites.push({ start, end, terms: stemWords(phrase), cost: 0 });
@@ -79,5 +92,6 @@ export function parseQuery(text: string): Query | null {
     return isSuspect ? [{ index, term }] : [];
   });
   const rewrites = words.flatMap((_, start) => createRewrites(words, start));
+  rewrites.push(...createQuantityOmissions(words));
   return { words, prefix, rewrites, suspects };
 }

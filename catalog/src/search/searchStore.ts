@@ -4,6 +4,7 @@ import { interpretPartialQuery, interpretQuery, type Interpretation } from "./in
 import { parseQuery } from "./parseQuery.ts";
 import { isCompletedInScope, planScans, type Scan } from "./planScans.ts";
 import { rankCandidates, type RankedCandidate } from "./rankCandidates.ts";
+import { getExtraTerms } from "./scoreDocument.ts";
 import { getSpellingKeys } from "./spelling.ts";
 import { removeDuplicates } from "./terms.ts";
 import { createVocabulary, type VocabularyEntry } from "./vocabulary.ts";
@@ -69,7 +70,5 @@ export async function searchStore(
 
   // Without one word, the rest of the query must still cover most of a name.
   const partialMatches = await findMatches(interpretPartialQuery(query, vocabulary));
-  return partialMatches.filter(
-    ({ match }) => match.extraWordCount < match.interpretation.terms.length,
-  );
+  return partialMatches.filter(({ match }) => getExtraTerms(match).length < match.terms.length);
 }

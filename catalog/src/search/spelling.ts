@@ -2,8 +2,8 @@ import { distance } from "fastest-levenshtein";
 
 import { removeDuplicates } from "./terms.ts";
 
-const MIN_LENGTH_FOR_ANY_EDIT = 5;
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MEDIUM_WORD_LENGTH = 5;
+const LONG_WORD_LENGTH = 7;
 
 export function isCorrectable(term: string): boolean {
   return /^[a-z]{3,}$/.test(term);
@@ -27,7 +27,7 @@ export function getSpellingKeys(term: string): string[] {
   if (!isCorrectable(term)) return [];
   const deletions = Array.from(term, (_, index) => term.slice(0, index) + term.slice(index + 1));
   const keys = [term, ...deletions.filter(isCorrectable)];
-  if (term.length >= MIN_LENGTH_FOR_ANY_EDIT) keys.push(getPhoneticKey(term));
+  if (term.length >= MEDIUM_WORD_LENGTH) keys.push(getPhoneticKey(term));
   return removeDuplicates(keys);
 }
 
@@ -39,23 +39,24 @@ function isTransposition(typed: string, term: string): boolean {
 
 /**
  * Returns the number of edits that turn `typed` into `term`, or `null` when `typed` is not a
- * plausible misspelling of it. A short word has many real neighbors, so it gets fewer edits.
+ * plausible misspelling of it. A short word has many real neighbors, so it gets fewer edits, unless
+ * `hasContext` says that other words of the query must match as well.
  */
-export function countTypos(typed: string, term: string): number | null {
+export function countTypos(typed: string, term: string, hasContext: boolean): number | null {
   if (typed === term || Math.abs(typed.length - term.length) > 2) return null;
   const editCount = distance(typed, term);
   if (editCount > 3) return null;
   if (editCount === 2 && isTransposition(typed, term)) return 1;
 
-  const hasSameInitial = typed[0] === term[0];
   const length = Math.max(typed.length, term.length);
-  if (editCount === 1 && length >= MIN_LENGTH_FOR_ANY_EDIT && hasSameInitial) return 1;
-  if (editCount === 1 && term.length > typed.length && hasSameInitial) return 1;
-  if (editCount === 1 && length > MIN_LENGTH_FOR_ANY_EDIT + 1) return 1;
-  if (editCount === 2 && length >= MIN_LENGTH_FOR_TWO_EDITS && hasSameInitial) return 2;
+  if (typed[0] !== term[0]) return editCount === 1 && length >= LONG_WORD_LENGTH ? 1 : null;
+  if (editCount === 1) {
+    return hasContext || length >= MEDIUM_WORD_LENGTH || term.length > typed.length ? 1 : null;
+  }
+  if (editCount === 2 && length > LONG_WORD_LENGTH && Math.abs(typed.length - term.length) < 2)
+    return 2;
 
-  const maxPhoneticEdits = length >= MIN_LENGTH_FOR_TWO_EDITS ? 3 : 2;
-  const isPhoneticMatch =
-    length >= MIN_LENGTH_FOR_ANY_EDIT && getPhoneticKey(typed) === getPhoneticKey(term);
-  return isPhoneticMatch && editCount <= maxPhoneticEdits ? editCount : null;
+  // Otherwise several edits must leave the word's sound unchanged.
+  const minLength = editCount === 2 ? MEDIUM_WORD_LENGTH + 1 : LONG_WORD_LENGTH + 1;
+  return length >= minLength && getPhoneticKey(typed) === getPhoneticKey(term) ? editCount : null;
 }

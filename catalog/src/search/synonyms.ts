@@ -9,7 +9,7 @@ const SYNONYM_GROUPS = [
   "arugula, rocket",
   "beet, beetroot",
   "bell pepper, capsicum, sweet pepper",
-  "candy, sweets, lollies",
+  "candy, lollies",
   "cantaloupe, rockmelon",
   "chickpea, garbanzo, garbanzo bean, chana",
   "cilantro, coriander",
@@ -58,6 +58,7 @@ const SYNONYM_GROUPS = [
   // Abbreviations
   "barbecue, bbq, barbeque",
   "chocolate, choc",
+  "coca cola, coke",
   "guacamole, guac",
   "hamburger, burger",
   "macaroni, mac",

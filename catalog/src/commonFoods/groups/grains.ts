@@ -1,7 +1,13 @@
 import type { CommonFoodRow } from "../commonFood.ts";
 
 export const GRAINS: readonly CommonFoodRow[] = [
-  ["20045", "White rice, cooked", { "1 cup": 158, "½ cup": 79 }, ["rice"]],
+  [
+    "20045",
+    "White rice, cooked",
+    { "1 cup": 158, "½ cup": 79 },
+    ["rice"],
+    ["jasmine rice", "basmati rice"],
+  ],
   ["20037", "Brown rice, cooked", { "1 cup": 202, "½ cup": 101 }, ["wholegrain rice"]],
   ["20044", "White rice, dry", { "¼ cup": 46.3, "1 cup": 185 }],
   ["20036", "Brown rice, dry", { "¼ cup": 46.3, "1 cup": 185 }],

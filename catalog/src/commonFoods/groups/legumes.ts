@@ -4,7 +4,12 @@ export const LEGUMES: readonly CommonFoodRow[] = [
   ["16015", "Black beans, cooked", { "½ cup": 86, "1 cup": 172 }],
   ["16018", "Black beans, canned", { "½ cup": 120, "1 cup": 240 }],
   ["16014", "Black beans, dry", { "¼ cup": 48.5, "1 cup": 194 }],
-  ["16057", "Chickpeas, cooked", { "½ cup": 82, "1 cup": 164 }, ["garbanzo beans", "chana"]],
+  [
+    "16057",
+    "Chickpeas, cooked",
+    { "½ cup": 82, "1 cup": 164 },
+    ["garbanzo beans", "chana", "garbanzos"],
+  ],
   ["16359", "Chickpeas, canned", { "½ cup": 76, "1 cup": 152, "1 can": 254 }, ["garbanzo beans"]],
   ["16056", "Chickpeas, dry", { "¼ cup": 50, "1 cup": 200 }, ["garbanzo beans"]],
   ["16070", "Lentils, cooked", { "½ cup": 99, "1 cup": 198 }, ["green lentils", "brown lentils"]],

@@ -23,7 +23,7 @@ export const NUTS_AND_SEEDS: readonly CommonFoodRow[] = [
     ["pistachio nuts"],
   ],
   ["12142", "Pecans", { "1 oz": 28.35, "¼ cup, halves": 24.8 }],
-  ["12135", "Mixed nuts", { "1 oz": 28.35, "¼ cup": 32.8 }],
+  ["12135", "Mixed nuts", { "1 oz": 28.35, "¼ cup": 32.8 }, ["nuts"]],
   ["12063", "Almonds, roasted", { "1 oz": 28.35, "¼ cup": 34.5 }],
   ["12120", "Hazelnuts", { "1 oz": 28.35, "¼ cup, whole": 33.8, "10 nuts": 14 }, ["filberts"]],
   ["12131", "Macadamia nuts", { "1 oz": 28.35, "¼ cup": 33.5 }],

@@ -21,7 +21,7 @@ export const SNACKS: readonly CommonFoodRow[] = [
   ["18229", "Crackers", { "5 crackers": 16, "1 oz": 28.35 }],
   ["18235", "Whole-wheat crackers", { "6 crackers": 27.6, "1 oz": 28.35 }, ["wholegrain crackers"]],
   ["18228", "Saltines", { "5 crackers": 14.9 }, ["soda crackers"]],
-  ["18216", "Rye crispbread", { "1 crispbread": 10, "1 oz": 28.35 }, ["Ryvita"]],
+  ["18216", "Rye crispbread", { "1 crispbread": 10, "1 oz": 28.35 }, [], ["Ryvita"]],
   ["28292", "Multigrain crackers", { "4 crackers": 14, "1 oz": 28.35 }],
   ["18214", "Cheese crackers", { "1 oz": 28.35, "½ cup": 31 }],
   ["28327", "Water crackers", { "4 crackers": 14 }, ["water biscuits"]],
