@@ -9,6 +9,7 @@ function getButton(page, name) {
 
 async function openMeals(page) {
   await getButton(page, "Add food").click();
+  await expect(getButton(page, "Add Pear")).toBeVisible();
   await getButton(page, /^Meals/).click();
   await expect(page.getByRole("heading", { name: "Meals", exact: true })).toBeVisible();
 }
@@ -53,12 +54,11 @@ test("A first meal", async ({ page, openPreview, capture }) => {
   await addIngredient(page, "farmhouse", "Add Farmhouse vegetable broth");
   await capture("meal-add-ingredient");
   await getButton(page, "Back").click();
-  for (let pressCount = 0; pressCount < 19; pressCount += 1) {
-    await getButton(page, /^Increase Slow-roasted/).click();
-  }
+  await getButton(page, /^Increase Slow-roasted/).click({ clickCount: 19 });
   await capture("meal-editor-long");
 
   await getButton(page, "Save meal").click();
+  await expect(getButton(page, `Add ${LONG_NAME}`)).toBeVisible();
   await capture("meals-long");
 });
 

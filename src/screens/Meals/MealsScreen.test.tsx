@@ -160,7 +160,7 @@ describe("without Pro", () => {
   it.each([
     ["logging", "Add Lunch bowl, Pro"],
     ["editing", MEAL_ROW],
-    ["renewal", "Renew Pro"],
+    ["renewal", "Unlock meals"],
   ])("opens the Paywall for %s", async (_, buttonName) => {
     const app = await renderMeals({ entitlement: "expired", records });
 

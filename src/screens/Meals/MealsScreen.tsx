@@ -96,7 +96,7 @@ export function MealsScreen() {
           icon={Lock}
           tone="pro"
           title="Your meals are safe"
-          message="Renew Pro to log and edit them again."
+          message="Logging and editing them is part of Pro."
         />
       )}
       <SectionHeader title="Saved meals" />
@@ -104,13 +104,13 @@ export function MealsScreen() {
   );
   const hint = (
     <Annotation align="center" style={styles.hint}>
-      {"plus logs the whole meal,\nits name opens the recipe"}
+      {"tap plus to log a meal,\nor its name to edit it"}
     </Annotation>
   );
   const footer = isPro ? (
     <Button icon={Plus} label="New meal" onPress={openEditor} />
   ) : (
-    <Button label="Renew Pro" onPress={() => requirePro()} />
+    <Button label="Unlock meals" onPress={() => requirePro()} />
   );
 
   return (

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/buttons/Button";
 import { Screen, ScreenScrollView } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Column } from "@/components/layout/Stack";
 import { useBillingPlans, useRestorePurchases } from "@/hooks/useBilling";
 import { useProAccess } from "@/hooks/useProAccess";
 import { useServices } from "@/hooks/useServices";
 import { useContinueWithPro } from "@/navigation/ProGate";
 import type { RootScreenProps } from "@/navigation/routes";
 import { SPACING } from "@/theme/tokens";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 import { LegalLinks } from "./components/LegalLinks";
 import { PlanPicker, PlanPickerSkeleton } from "./components/PlanPicker";
@@ -20,6 +20,7 @@ import { StoreUnreachable } from "./components/StoreUnreachable";
 import { usePurchase } from "./hooks/usePurchase";
 
 export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
+  const isCompact = useIsCompact();
   const { haptics } = useServices();
   const { status } = useProAccess();
   const plansQuery = useBillingPlans();
@@ -74,19 +75,19 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">) {
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
         <ProHeading isLapsed={status === "lapsed"} />
-        <FeatureList />
-        <Column>
-          {plansQuery.isPending && <PlanPickerSkeleton />}
-          {plans && plan && (
-            <PlanPicker
-              plans={plans}
-              selectedId={plan.id}
-              isDisabled={isPurchasing}
-              onSelect={selectPlan}
-            />
-          )}
-          <LegalLinks />
-        </Column>
+        {!isCompact && <FeatureList />}
+        {plansQuery.isPending && <PlanPickerSkeleton />}
+        {plans && plan && (
+          <PlanPicker
+            plans={plans}
+            selectedId={plan.id}
+            isDisabled={isPurchasing}
+            onSelect={selectPlan}
+          />
+        )}
+        {/* On a small screen the features would push the choice of plan out of sight. */}
+        {isCompact && <FeatureList />}
+        <LegalLinks />
       </ScreenScrollView>
     </Screen>
   );

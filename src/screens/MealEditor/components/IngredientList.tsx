@@ -7,6 +7,7 @@ import { SectionHeader } from "@/components/layout/SectionHeader";
 import { Column } from "@/components/layout/Stack";
 import { FiberAmount } from "@/components/typography/FiberAmount";
 import { computeMealFiberG } from "@/domain/meal";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 import { useMealDraft, type DraftRow } from "../hooks/useMealDraft";
 
@@ -19,6 +20,7 @@ interface IngredientListProps {
 
 export function IngredientList({ error, onOpen }: IngredientListProps) {
   const { ingredients, items, changeIngredient, removeIngredient } = useMealDraft();
+  const isCompact = useIsCompact();
   const isEmpty = ingredients.length === 0;
 
   return (
@@ -30,9 +32,9 @@ export function IngredientList({ error, onOpen }: IngredientListProps) {
         <ErrorText message={error} />
         {isEmpty ? (
           <EmptyState
-            icon={CookingPot}
+            icon={isCompact ? undefined : CookingPot}
             title="An empty pot"
-            message="Search, scan or type each ingredient, and the fiber adds up here."
+            message="Add what goes in, and the fiber adds up here."
           />
         ) : (
           <ListCard>

@@ -10,8 +10,9 @@ import { computePortionFiberG } from "@/domain/portion";
 import { createStyleHook } from "@/theme/createStyleHook";
 import { SPACING } from "@/theme/tokens";
 
-/** Above this scale the name needs the row's whole width, so the stepper moves below it. */
+// Past either limit the text needs the row's whole width, so the stepper moves below it.
 const MAX_INLINE_FONT_SCALE = 1.3;
+const MAX_INLINE_NAME_LENGTH = 40;
 
 interface IngredientRowProps {
   item: FoodPortion;
@@ -22,7 +23,8 @@ interface IngredientRowProps {
 
 export function IngredientRow({ item, onPress, onChangeCount, onRemove }: IngredientRowProps) {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || item.label.length > MAX_INLINE_NAME_LENGTH;
   const subtitle = `${item.serving.label} · ${describeFiberAmount(computePortionFiberG(item))}`;
   const stepper = (
     <CountStepper size="small" subject={item.label} count={item.count} onChange={onChangeCount} />
@@ -45,7 +47,8 @@ export function IngredientRow({ item, onPress, onChangeCount, onRemove }: Ingred
 const useStyles = createStyleHook((colors) => ({
   inlineStepper: { paddingVertical: SPACING.xs, paddingRight: SPACING.xxs },
   stackedStepper: {
-    paddingHorizontal: SPACING.md,
+    alignItems: "flex-end",
+    paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.sm,
     backgroundColor: colors.surface,
   },

@@ -40,7 +40,7 @@ export function LegalLinks() {
   const [openPage, setOpenPage] = useState<LegalPage | null>(null);
   const closePage = () => setOpenPage(null);
   return (
-    <Row justify="center" isWrapping>
+    <Row justify="center" isWrapping style={styles.row}>
       {LEGAL_PAGES.map((page) => (
         <Touchable
           key={page.linkLabel}
@@ -68,6 +68,7 @@ export function LegalLinks() {
 }
 
 const styles = StyleSheet.create({
+  row: { marginTop: -SPACING.sm },
   link: { minHeight: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: SPACING.sm },
   linkText: { textDecorationLine: "underline" },
 });
