@@ -12,6 +12,7 @@ import { useCloseSheet, useGuardSheet } from "@/components/layout/Sheet";
 import { Row } from "@/components/layout/Stack";
 import { MAX_NOTE_LENGTH, normalizeNote } from "@/domain/gutRecords";
 import { SAVE_FAILED_MESSAGE, useAction } from "@/hooks/useAction";
+import { useIsCompact } from "@/theme/useIsCompact";
 
 /** A long note scrolls inside the field, so that Save stays above the keyboard on a small phone. */
 function NoteInput({ style, ...props }: TextInputProps) {
@@ -37,6 +38,7 @@ export function RecordFooter({
   onSave,
   onDelete,
 }: RecordFooterProps) {
+  const isCompact = useIsCompact();
   const closeSheet = useCloseSheet();
   const [noteText, setNoteText] = useState(storedNote ?? "");
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
@@ -57,7 +59,7 @@ export function RecordFooter({
       <TextField
         Input={NoteInput}
         label="Note"
-        placeholder="Add a note (optional)"
+        placeholder={isCompact ? "Add a note" : "Add a note (optional)"}
         icon={PencilLine}
         multiline
         maxLength={MAX_NOTE_LENGTH}

@@ -53,7 +53,7 @@ function ClueRow({ clue, tone }: { clue: Clue; tone: ClueTone }) {
         </Text>
         <Column
           gap="xxs"
-          style={[{ width: isCompact ? 30 : 76 }, !isSignificant && styles.quietBars]}
+          style={[{ width: isCompact ? 30 : 68 }, !isSignificant && styles.quietBars]}
         >
           <ShareBar share={goodDays.count / goodDays.totalCount} color="primary" />
           <ShareBar share={badDays.count / badDays.totalCount} color="accent" />

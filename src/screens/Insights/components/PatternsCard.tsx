@@ -86,8 +86,8 @@ function Clues({ betterClues, worseClues }: PatternsWith<"ready">) {
           foods out.
         </Text>
         <Text variant="caption" color="textMuted">
-          From the two days before each better or worse day in the last year. A steady clue is too
-          strong to be likely luck.
+          From the two days before each better or worse day in the last year. A steady clue is less
+          likely to be chance.
         </Text>
       </Column>
     </>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Column, Row } from "@/components/layout/Stack";
 import { Text } from "@/components/typography/Text";
@@ -11,8 +11,12 @@ import { formatEatenFood } from "../insightLabels";
 import { InsightCard } from "./InsightCard";
 import { ShareBar } from "./ShareBar";
 
+/** With large text, the name takes a line of its own. */
+const MIN_NAME_WIDTH = 120;
+
 /** `sources` is in descending order. Without any, there is no card. */
 export function TopSources({ sources }: { sources: readonly FiberSource[] }) {
+  const { fontScale } = useWindowDimensions();
   const [largest] = sources;
   if (!largest) return null;
   return (
@@ -26,8 +30,12 @@ export function TopSources({ sources }: { sources: readonly FiberSource[] }) {
           gap="xxs"
           style={styles.source}
         >
-          <Row gap="xs" align="baseline">
-            <Text variant="label" numberOfLines={2} style={styles.name}>
+          <Row align="baseline" isWrapping style={styles.row}>
+            <Text
+              variant="label"
+              numberOfLines={2}
+              style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+            >
               {formatEatenFood(food)}
             </Text>
             <Text variant="caption" color="textMuted">
@@ -46,6 +54,7 @@ export function TopSources({ sources }: { sources: readonly FiberSource[] }) {
 
 const styles = StyleSheet.create({
   source: { paddingTop: 2, paddingBottom: SPACING.xxs },
-  name: { flex: 1 },
+  row: { columnGap: SPACING.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
   percent: { minWidth: 36 },
 });
