@@ -42,7 +42,7 @@ export function ShortcutTiles() {
   const navigation = useNavigation<LogFlowScreenProps<"AddFood">["navigation"]>();
   const destination = useFoodDestination();
   const { isPro, requirePro } = useProGate();
-  const hasSavedMeals = Boolean(useMeals().data?.length);
+  const hasNoMeals = useMeals().data?.length === 0;
   const openMeals = () => navigation.navigate("Meals");
   return (
     <Row gap="xs" align="stretch" style={styles.row}>
@@ -58,7 +58,7 @@ export function ShortcutTiles() {
           label="Meals"
           isLocked={!isPro}
           // After Pro lapses the list still opens, and shows the saved meals locked.
-          onPress={hasSavedMeals ? openMeals : () => requirePro(openMeals)}
+          onPress={hasNoMeals ? () => requirePro(openMeals) : openMeals}
         />
       )}
       <Tile
