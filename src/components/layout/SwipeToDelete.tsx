@@ -1,5 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useRef, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { View, type AccessibilityActionEvent } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -40,24 +40,30 @@ interface SwipeToDeleteProps {
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+  const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSliding, setIsSliding] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpenStartDrag={() => setIsSliding(true)}
+      onSwipeableClose={() => setIsSliding(false)}
       onSwipeableWillOpen={async () => {
         await onDelete();
         swipeable.current?.close();
       }}
     >
-      {children}
+      {/* A sliding row takes no press, so that the end of a drag does not open it. */}
+      <View style={isSliding && styles.sliding}>{children}</View>
     </Swipeable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  sliding: { pointerEvents: "none" },
   background: {
     flex: 1,
     flexDirection: "row",
