@@ -21,13 +21,15 @@ const FIND_TERMS_SQL = `
     )
   )`;
 
+// CROSS JOIN fixes the join order, so that the rows keep the order of the postings.
 function createScanSql(substringCount: number): string {
   return `
     SELECT * FROM (
       SELECT id, 'generic' AS scope, document AS encodedDocument
-      FROM postings JOIN documents USING (id)
-      WHERE term = ? ${"AND instr(document, ?) ".repeat(substringCount)}
-      ORDER BY rank LIMIT ?
+      FROM (SELECT id FROM postings WHERE term = ? ORDER BY rank LIMIT ?)
+      CROSS JOIN documents USING (id)
+      WHERE ${Array(substringCount).fill("instr(document, ?)").join(" AND ")}
+      LIMIT ?
     )`;
 }
 
@@ -44,7 +46,7 @@ export function createBundledCatalogStore(connection: SqlConnection): SearchStor
     scanPostings: (scans) =>
       connection.getAllAsync<Posting>(
         scans.map(({ substrings }) => createScanSql(substrings.length)).join(" UNION "),
-        scans.flatMap(({ term, substrings, limit }) => [term, ...substrings, limit]),
+        scans.flatMap(({ term, depth, substrings, limit }) => [term, depth, ...substrings, limit]),
       ),
   };
 }

@@ -19,10 +19,11 @@ function getNameKey({ scope, names }: SearchDocument): string {
 }
 
 /** Returns what tells foods of one name apart. A product's package and slogans do not. */
-function getVariantKey({ scope, brands, keywords }: SearchDocument): string {
+function getVariantKey({ scope, brands, keywords, menuSection }: SearchDocument): string {
   const brand = brands.at(-1)?.join("") ?? "";
   if (scope === "product") return brand;
-  return `${brand} ${keywords.filter((term) => !getImplicitTerms().has(term)).join(" ")}`;
+  const formTerms = keywords.filter((term) => !getImplicitTerms().has(term));
+  return `${brand} ${menuSection} ${formTerms.join(" ")}`;
 }
 
 /** Returns the relative difference of two fiber values, damped near 0 g. */

@@ -156,6 +156,12 @@ function describeFood(food: IndexedFood): Description {
   return commonFood ? describeCommonFood(commonFood, commonIndex) : describeGenericFood(food);
 }
 
+/** Restaurant items compare by serving, because most have no weight. */
+function getComparableFiber({ source, fiberPer100g, servings }: IndexedFood): number | null {
+  const servingFiber = servings.find(({ fiberG }) => fiberG !== null)?.fiberG ?? null;
+  return source === "restaurant" ? (servingFiber ?? fiberPer100g) : (fiberPer100g ?? servingFiber);
+}
+
 export function createDocument(food: IndexedFood): SearchDocument {
   const {
     scope,
@@ -166,8 +172,7 @@ export function createDocument(food: IndexedFood): SearchDocument {
     keywords,
     relatedTerms = [],
   } = describeFood(food);
-  const fiber =
-    food.fiberPer100g ?? food.servings.find(({ fiberG }) => fiberG !== null)?.fiberG ?? null;
+  const fiber = getComparableFiber(food);
   return {
     scope,
     prior: prior - (fiber === null ? UNKNOWN_FIBER_COST : 0),

@@ -4,14 +4,14 @@ import { scoreMenuItem, scoreUnmatchedDocument } from "./scoreDocument.ts";
 import { removeDuplicates } from "./terms.ts";
 
 /** What a store keeps for one food. It lists the postings of a term by ascending `rank`. */
-export type IndexEntry = {
+type IndexEntry = {
   scope: Scope;
   encodedDocument: string;
   postings: { term: string; rank: number }[];
 };
 
 /** Increase this when a change gives the same food another entry, so that servers reindex. */
-export const INDEX_ENTRY_VERSION = 1;
+export const INDEX_ENTRY_VERSION = 2;
 
 /**
  * Generic ranks are fine enough to keep the order of the common foods. Product ranks are coarse,

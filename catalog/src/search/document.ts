@@ -11,7 +11,7 @@ export type SearchDocument = {
   prior: number;
   /** Where a restaurant item comes in its chain's menu, from 0 for a main dish; otherwise 0. */
   menuSection: number;
-  /** Fiber per 100 g, or per serving without a weight; `null` when unknown. */
+  /** Grams of fiber, per serving for a restaurant item, else per 100 g; `null` when unknown. */
   fiber: number | null;
   /** The significant terms of the name, then of each alias. Each list starts with its head noun. */
   names: string[][];

@@ -3,8 +3,14 @@ import { getSubstrings, type Interpretation } from "./interpretQuery.ts";
 import { stemWord } from "./terms.ts";
 import { countDocuments, type Vocabulary } from "./vocabulary.ts";
 
-/** A read of one term's postings, best first, for the first `limit` that have all `substrings`. */
-export type Scan = { scope: Scope; term: string; substrings: string[]; limit: number };
+/** A read of one term's best `depth` postings, for the first `limit` that have all `substrings`. */
+export type Scan = {
+  scope: Scope;
+  term: string;
+  substrings: string[];
+  depth: number;
+  limit: number;
+};
 
 /** The number of completions of a prefix that a store returns for each scope. */
 export const MAX_COMPLETIONS = 8;
@@ -12,9 +18,11 @@ export const MAX_COMPLETIONS = 8;
 /** One or two letters start too many product terms for their completions to mean anything. */
 const MIN_PRODUCT_PREFIX_LENGTH = 3;
 const MIN_SCAN_LIMIT = 4;
-/** An interpretation that costs this much more than the best one gets fewer candidates. */
+/** An interpretation that costs this much more than the best one gets a smaller scan. */
 const UNLIKELY_COST_MARGIN = 1;
-const UNLIKELY_CANDIDATE_SHARE = 0.25;
+const UNLIKELY_SHARE = 0.25;
+const SCAN_DEPTH = 1000;
+const DEEP_SCAN_FACTOR = 10;
 
 export function isCompletedInScope(prefix: string, scope: Scope): boolean {
   return scope !== "product" || prefix.length >= MIN_PRODUCT_PREFIX_LENGTH;
@@ -55,16 +63,24 @@ export function planScans(
   const bestCost = interpretations[0]?.cost ?? 0;
   return interpretations.flatMap((interpretation) => {
     const isLikely = interpretation.cost < bestCost + UNLIKELY_COST_MARGIN;
-    const share = candidateCount * (isLikely ? 1 : UNLIKELY_CANDIDATE_SHARE);
+    const share = isLikely ? 1 : UNLIKELY_SHARE;
     return scopes.flatMap((scope) => {
       const terms = selectScanTerms(interpretation, scope, vocabulary);
-      const limit = Math.max(MIN_SCAN_LIMIT, Math.ceil(share / terms.length));
+      const limit = Math.max(MIN_SCAN_LIMIT, Math.ceil((share * candidateCount) / terms.length));
       return terms.map((term) => ({
         scope,
         term,
         substrings: getSubstrings(interpretation),
+        depth: share * SCAN_DEPTH,
         limit,
       }));
     });
   });
+}
+
+/** Returns a deeper version of each scan that may have stopped before its term's last match. */
+export function deepenScans(scans: Scan[], vocabulary: Vocabulary): Scan[] {
+  return scans
+    .filter(({ scope, term, depth }) => countDocuments(vocabulary, term, scope) > depth)
+    .map((scan) => ({ ...scan, depth: scan.depth * DEEP_SCAN_FACTOR }));
 }

@@ -2,12 +2,12 @@ import { collapseDuplicates } from "./collapseDuplicates.ts";
 import { decodeDocument, type Scope } from "./document.ts";
 import { interpretPartialQuery, interpretQuery, type Interpretation } from "./interpretQuery.ts";
 import { parseQuery } from "./parseQuery.ts";
-import { isCompletedInScope, planScans, type Scan } from "./planScans.ts";
+import { deepenScans, isCompletedInScope, planScans, type Scan } from "./planScans.ts";
 import { rankCandidates, type RankedCandidate } from "./rankCandidates.ts";
-import { getExtraTerms } from "./scoreDocument.ts";
+import { getExtraTerms, type Match } from "./scoreDocument.ts";
 import { getSpellingKeys } from "./spelling.ts";
 import { removeDuplicates } from "./terms.ts";
-import { createVocabulary, type VocabularyEntry } from "./vocabulary.ts";
+import { createVocabulary, type Vocabulary, type VocabularyEntry } from "./vocabulary.ts";
 
 export type VocabularyRequest = {
   scopes: Scope[];
@@ -36,6 +36,30 @@ export type SearchOptions = {
   allowsPartialMatch: boolean;
 };
 
+const MIN_CANDIDATE_COUNT = 8;
+
+/**
+ * Runs `scans`, then deeper ones if they found little. Postings are ordered by the length of the
+ * name, so what lies deeper has more extra words than any match found so far.
+ */
+async function readPostings(
+  store: SearchStore,
+  scans: Scan[],
+  vocabulary: Vocabulary,
+): Promise<Posting[]> {
+  const postings = scans.length === 0 ? [] : await store.scanPostings(scans);
+  const deepScans = postings.length < MIN_CANDIDATE_COUNT ? deepenScans(scans, vocabulary) : [];
+  if (deepScans.length === 0) return postings;
+
+  const ids = new Set(postings.map(({ id }) => id));
+  return [...postings, ...(await store.scanPostings(deepScans)).filter(({ id }) => !ids.has(id))];
+}
+
+/** A query that has lost a word must not return everything of the brand that it still names. */
+function coversHalfOfName(match: Match): boolean {
+  return getExtraTerms(match).length <= match.name.length / 2;
+}
+
 /** Returns the foods in `store` that match `text`, best first, without near-identical ones. */
 export async function searchStore(
   store: SearchStore,
@@ -57,18 +81,18 @@ export async function searchStore(
 
   async function findMatches(interpretations: Interpretation[]): Promise<RankedCandidate[]> {
     const scans = planScans(interpretations, vocabulary, scopes, candidateCount);
-    if (scans.length === 0) return [];
-    const candidates = (await store.scanPostings(scans)).map(({ id, scope, encodedDocument }) => ({
-      id,
-      document: decodeDocument(scope, encodedDocument),
-    }));
+    const candidates = (await readPostings(store, scans, vocabulary)).map(
+      ({ id, scope, encodedDocument }) => ({
+        id,
+        document: decodeDocument(scope, encodedDocument),
+      }),
+    );
     return collapseDuplicates(rankCandidates(candidates, interpretations));
   }
 
   const matches = await findMatches(interpretQuery(query, vocabulary));
   if (matches.length > 0 || !allowsPartialMatch) return matches;
 
-  // Without one word, the rest of the query must still cover most of a name.
   const partialMatches = await findMatches(interpretPartialQuery(query, vocabulary));
-  return partialMatches.filter(({ match }) => getExtraTerms(match).length < match.terms.length);
+  return partialMatches.filter(({ match }) => coversHalfOfName(match));
 }

@@ -6,30 +6,33 @@ import {
 } from "@understory/catalog";
 import type pg from "pg";
 
-// These limits bound the work of a search whatever the size of the catalog.
+// With each scan's depth, these limits bound the work of a search whatever the size of the catalog.
 const MAX_TERMS_PER_PREFIX = 1000;
 const MAX_TERMS_PER_SPELLING_KEY = 50;
-const MAX_POSTINGS_PER_SCAN = 5000;
 
 // Each subquery ends in LIMIT, which also keeps the planner from flattening it into a join that
-// reads a whole table. U+FFFF sorts after every character that a term can hold.
+// reads a whole table. With array parameters, PostgreSQL would plan this again for each search.
+// U+FFFF sorts after every character that a term can hold.
 const FIND_TERMS = `
-  SELECT entry.* FROM unnest($1::text[]) AS scopes (scope), (
-    SELECT unnest($2::text[]) COLLATE "C"
+  SELECT entry.*
+  FROM json_to_record($1) AS request (
+    scopes text[], terms text[], "spellingKeys" text[], prefix text, "prefixScopes" text[]
+  ), LATERAL (
+    SELECT unnest(request.terms) COLLATE "C"
     UNION
-    SELECT term FROM unnest($3::text[]) AS keys (key), LATERAL (
+    SELECT term FROM unnest(request."spellingKeys") AS keys (key), LATERAL (
       SELECT term FROM search_spellings WHERE key = keys.key LIMIT ${MAX_TERMS_PER_SPELLING_KEY}
     ) AS spelling
     UNION
-    SELECT term FROM unnest($5::text[]) AS scopes (scope), LATERAL (
+    SELECT term FROM unnest(request."prefixScopes") AS scopes (scope), LATERAL (
       SELECT term FROM (
         SELECT term, completion_rank FROM search_terms
-        WHERE scope = scopes.scope AND term >= $4 AND term < $4 || U&'\\FFFF'
+        WHERE scope = scopes.scope AND term >= request.prefix AND term < request.prefix || U&'\\FFFF'
         ORDER BY term LIMIT ${MAX_TERMS_PER_PREFIX}
       ) AS completion
       ORDER BY completion_rank, term LIMIT ${MAX_COMPLETIONS}
     ) AS best_completion
-  ) AS terms (term), LATERAL (
+  ) AS terms (term), unnest(request.scopes) AS scopes (scope), LATERAL (
     SELECT scope, term, document_count AS "documentCount" FROM search_terms
     WHERE scope = scopes.scope AND term = terms.term LIMIT 1
   ) AS entry`;
@@ -37,23 +40,23 @@ const FIND_TERMS = `
 const SCAN_POSTINGS = `
   SELECT DISTINCT ON (1)
     split_part(line, E'\\t', 1) AS id, scan.scope, split_part(line, E'\\t', 2) AS "encodedDocument"
-  FROM json_to_recordset($1) AS scan (scope text, term text, patterns text[], "limit" integer),
+  FROM json_to_recordset($1) AS scan (scope text, term text, patterns text[], depth integer, "limit" integer),
   LATERAL (
     SELECT line FROM (
       SELECT unnest(string_to_array(postings, E'\\n')) AS line FROM search_blocks
       WHERE term = scan.term AND scope = scan.scope
-      ORDER BY rank, import_id, block_number LIMIT ${MAX_POSTINGS_PER_SCAN}
+      ORDER BY rank, import_id, block_number LIMIT scan.depth
     ) AS posting
     WHERE line LIKE ALL (scan.patterns) LIMIT scan."limit"
   ) AS candidate`;
 
 export function createPostgresStore(pool: pg.Pool): SearchStore {
   return {
-    async findTerms({ scopes, terms, spellingKeys, prefix, prefixScopes }) {
+    async findTerms(request) {
       const { rows } = await pool.query<VocabularyEntry>({
         name: "find_terms",
         text: FIND_TERMS,
-        values: [scopes, terms, spellingKeys, prefix, prefixScopes],
+        values: [JSON.stringify(request)],
       });
       return rows;
     },
