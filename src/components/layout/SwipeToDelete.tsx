@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { createStyleHook } from "@/theme/createStyleHook";
 import { SPACING } from "@/theme/tokens";
 
+import { IsPressBlockedContext } from "../buttons/Touchable";
 import { Icon } from "../illustrations/Icon";
 import { Text } from "../typography/Text";
 
@@ -40,7 +41,6 @@ interface SwipeToDeleteProps {
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
-  const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSliding, setIsSliding] = useState(false);
   return (
@@ -57,13 +57,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       }}
     >
       {/* A sliding row takes no press, so that the end of a drag does not open it. */}
-      <View style={isSliding && styles.sliding}>{children}</View>
+      <IsPressBlockedContext value={isSliding}>{children}</IsPressBlockedContext>
     </Swipeable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  sliding: { pointerEvents: "none" },
   background: {
     flex: 1,
     flexDirection: "row",
