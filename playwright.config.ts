@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
-import which from "which";
+
+import { LAUNCH_OPTIONS } from "./test/playwright/launchOptions";
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
@@ -30,15 +31,7 @@ export default defineConfig({
     timezoneId: "America/New_York",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
-      args: [
-        "--disable-background-networking",
-        "--disable-component-update",
-        "--disable-quic",
-        "--disable-sync",
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
   projects: [{ name: "e2e", testDir: "test/e2e" }, ...screenshotProjects],
 });

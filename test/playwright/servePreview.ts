@@ -1,6 +1,7 @@
 import { execSync } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
 
 import sirv from "sirv";
 
@@ -11,6 +12,6 @@ export default async function servePreview() {
   execSync("npm run build:preview", { stdio: ["ignore", "ignore", "inherit"] });
   const server = createServer(sirv("dev/browser/dist"));
   await once(server.listen(0, "127.0.0.1"), "listening");
-  process.env.PREVIEW_URL = `http://127.0.0.1:${server.address().port}`;
+  process.env.PREVIEW_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   return () => server.close();
 }
