@@ -20,8 +20,6 @@ const BEGIN_IMPORT = `
   CREATE TEMPORARY TABLE staged_records (LIKE food_records, unknown_fiber_reason text);
   CREATE TEMPORARY TABLE affected_foods (id text COLLATE "C")`;
 
-const VACUUM_SEARCH_INDEX = "VACUUM (ANALYZE) search_postings, search_terms, search_spellings";
-
 interface ImportOptions {
   databaseUrl: string;
   /** Identifies the import in the `imports` table. */
@@ -63,10 +61,6 @@ export function runImport(options: ImportOptions): Promise<ImportReport> {
     onProgress("Updating the search index", 0);
     await refreshSearchIndex(client);
     await client.query("COMMIT");
-
-    // Index-only scans need a current visibility map. Autovacuum catches up if this fails.
-    onProgress("Vacuuming", 0);
-    await client.query(VACUUM_SEARCH_INDEX).catch(() => {});
     return { ...report, unknownFiberCounts, ...foodCounts };
   });
 }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { it } from "node:test";
 import { formatBrand, formatProductName } from "../../src/import/cleaning/names.ts";
 import { formatServingLabel } from "../../src/import/cleaning/servingLabel.ts";
+import { createServing } from "../../src/import/cleaning/servings.ts";
 
 for (const [text, expected] of [
   ["QUINCE JAM, QUINCE", "Quince Jam"],
@@ -27,6 +28,7 @@ for (const [text, expected] of [
   ["Mcfern Mills LLC", "McFern Mills"],
   ["MRS. FERN'S", "Mrs. Fern's"],
   ["FHB FOODS", "FHB Foods"],
+  ["4TH FERN", "4th Fern"],
   ["Villa Rosa", "Villa Rosa"],
   ["NOT A BRANDED ITEM", null],
 ]) {
@@ -58,3 +60,7 @@ for (const [text, size, expected] of [
     assert.equal(formatServingLabel(text, size), expected);
   });
 }
+
+it("reads a liquid's ounces as fluid ounces", () => {
+  assert.equal(createServing("8 OZ", { amount: 240, unit: "ml" }, null).label, "8 fl oz (240 ml)");
+});

@@ -9,10 +9,10 @@ const LEGAL_SUFFIX =
   /(?:,? +(?:inc|incorporated|l\.?l\.?c|ltd|limited|l\.?p|corp|corporation|gmbh|s\.?p\.?a|s\.?r\.?l|s\.?a\.?(?: de c\.?v)?)\.?)+$/i;
 const PLACEHOLDER = /^(?:n\/a|none|null|undefined|unknown|not a branded item|no brand)$/i;
 const MINOR_WORD = /(?<=[^,:-] )(?:And|For|From|In|Of|On|Or|The|With)(?: An?)?(?= )/g;
-const UNIT_AFTER_NUMBER = /(?<=\d ?)(?:Fl\.? Oz|Oz|Lbs?|Ml|Ct|Pk|Pcs?)\b/g;
+const UNIT_AFTER_NUMBER = /(?<=\d ?)(?:Fl\.? Oz|Oz|Lbs?|Ml|Ct|Pk|Pcs?|Th)\b/g;
 /** A short word without a vowel is an initialism, unless it is an abbreviation such as "Dr". */
 const INITIALISM =
-  /(?<![\p{L}'’])(?!Mc|(?:Dr|Jr|Mrs?|Ms|Mtn?|St)\b)[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,3}(?![\p{L}])/gu;
+  /(?<=^|[ (-])(?!Mc|(?:Dr|Jr|Mrs?|Ms|Mtn?|St|Wm)\b)[B-DF-HJ-NP-TV-XZ][b-df-hj-np-tv-xz]{1,3}(?![\p{L}])/gu;
 
 /** Returns `text` without markup, decoration and the characters that PostgreSQL refuses. */
 export function cleanText(text: string): string {

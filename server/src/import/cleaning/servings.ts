@@ -28,5 +28,6 @@ export function createServing(
   const label = formatServingLabel(labelText, size?.amount ?? null) ?? "1 serving";
   if (size?.unit !== "ml") return { label, grams: size?.amount ?? null, fiberG };
   const milliliters = size.amount < 10 ? size.amount : Math.round(size.amount);
-  return { label: `${label} (${milliliters} ml)`, grams: null, fiberG };
+  const liquidLabel = label.replace(/^([\d.]+) oz$/, "$1 fl oz");
+  return { label: `${liquidLabel} (${milliliters} ml)`, grams: null, fiberG };
 }
