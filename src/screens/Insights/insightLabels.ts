@@ -22,9 +22,9 @@ function formatMonthYear(date: LocalDate): string {
   return format(toLocalNoon(date), "MMM yyyy");
 }
 
-/** Returns "Jan 3 – 9", "Dec 11 – Jan 9" or "Jan 2026 – Jan 2027". */
+/** Returns "Jan 3 – 9", "Dec 11 – Jan 9" or "since Jan 2026". */
 export function formatPeriodRange(period: Period, { start, end }: DateRange): string {
-  if (period === "year") return `${formatMonthYear(start)} – ${formatMonthYear(end)}`;
+  if (period === "year") return `since ${formatMonthYear(start)}`;
   const isOneMonth = formatMonthYear(start) === formatMonthYear(end);
   return `${formatMonthDay(start)} – ${isOneMonth ? toLocalNoon(end).getDate() : formatMonthDay(end)}`;
 }

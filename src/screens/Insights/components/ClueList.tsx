@@ -49,12 +49,10 @@ function ClueRow({ clue, tone }: { clue: Clue; tone: ClueTone }) {
       </Row>
       <Row gap="xxs">
         <Text variant="caption" color="textMuted" style={styles.counts}>
-          before {betterCounts}, {worseCounts}
+          before {betterCounts},{isCompact ? "\n" : " "}
+          {worseCounts}
         </Text>
-        <Column
-          gap="xxs"
-          style={[{ width: isCompact ? 30 : 68 }, !isSignificant && styles.quietBars]}
-        >
+        <Column gap="xxs" style={[styles.bars, !isSignificant && styles.quietBars]}>
           <ShareBar share={goodDays.count / goodDays.totalCount} color="primary" />
           <ShareBar share={badDays.count / badDays.totalCount} color="accent" />
         </Column>
@@ -102,5 +100,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: 10,
   },
   counts: { flex: 1 },
+  bars: { width: 68 },
   quietBars: { opacity: 0.45 },
 }));
