@@ -1,6 +1,6 @@
 import type { Food } from "@understory/catalog";
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, Keyboard, StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { LoadError } from "@/components/feedback/LoadError";
@@ -37,7 +37,11 @@ export function AddFoodScreen({ navigation }: FoodPickerScreenProps<"AddFood">) 
   const list = useFoodList(query, scope);
   const isJournal = destination.kind === "journal";
 
-  const openFood = (food: Food) => navigation.navigate("FoodDetail", { food });
+  function openFood(food: Food) {
+    Keyboard.dismiss();
+    navigation.navigate("FoodDetail", { food });
+  }
+
   const openManualEntry = () => navigation.navigate("ManualEntry", { name: query });
 
   const header = (
