@@ -56,8 +56,8 @@ async function readPostings(
 }
 
 /** A query that has lost a word must not return everything of the brand that it still names. */
-function coversHalfOfName(match: Match): boolean {
-  return getExtraTerms(match).length <= match.name.length / 2;
+function coversMostOfName(match: Match): boolean {
+  return getExtraTerms(match).length < Math.max(1, match.name.length / 2);
 }
 
 /** Returns the foods in `store` that match `text`, best first, without near-identical ones. */
@@ -94,5 +94,5 @@ export async function searchStore(
   if (matches.length > 0 || !allowsPartialMatch) return matches;
 
   const partialMatches = await findMatches(interpretPartialQuery(query, vocabulary));
-  return partialMatches.filter(({ match }) => coversHalfOfName(match));
+  return partialMatches.filter(({ match }) => coversMostOfName(match));
 }
