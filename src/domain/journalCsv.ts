@@ -5,6 +5,7 @@ import { SLOTS, type Entry } from "./entry";
 import { toGrams } from "./fiber";
 import { computeComfortScore, type CheckIn, type StoolLog } from "./gutRecords";
 import { isFiberUnknown } from "./portion";
+import { getLoggedClockTime } from "./stoolTime";
 
 export const CSV_COLUMNS = [
   "date",
@@ -28,7 +29,6 @@ export const CSV_COLUMNS = [
 const BYTE_ORDER_MARK = "\uFEFF";
 /** Papa Parse's default pattern misses a cell that has a line break. */
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
-const MS_PER_MINUTE = 60_000;
 
 type CsvRow = { date: LocalDate } & Partial<
   Record<(typeof CSV_COLUMNS)[number], string | number | null>
@@ -47,9 +47,9 @@ function toEntryRow(entry: Entry): CsvRow {
   };
 }
 
-function toStoolRow({ date, at, utcOffsetMinutes, bristolType, note }: StoolLog): CsvRow {
-  const wallClock = new Date(Date.parse(at) + utcOffsetMinutes * MS_PER_MINUTE);
-  const time = wallClock.toISOString().slice(11, 16);
+function toStoolRow(stoolLog: StoolLog): CsvRow {
+  const { date, bristolType, note } = stoolLog;
+  const time = getLoggedClockTime(stoolLog).toISOString().slice(11, 16);
   return { date, type: "stool", time, bristol_type: bristolType, note };
 }
 

@@ -11,7 +11,7 @@ function getUtcOffsetMinutes(instant: Date): number {
 }
 
 /** Returns a date whose UTC fields are the clock time where the stool was logged. */
-function getLoggedClockTime({ at, utcOffsetMinutes }: StoolTime): Date {
+export function getLoggedClockTime({ at, utcOffsetMinutes }: StoolTime): Date {
   return new Date(Date.parse(at) + utcOffsetMinutes * MS_PER_MINUTE);
 }
 

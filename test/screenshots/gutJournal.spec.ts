@@ -1,11 +1,9 @@
+import { getButton } from "../playwright/controls";
+
 import { expect, test } from "./fixtures";
 
 const LONG_NOTE =
   "Slept badly after the late dinner, then a long train ride with hardly any water until the afternoon, and a walk that helped";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** Waits for the opening animation, during which the sheet's controls move. */
 async function openSheet(page, buttonName) {

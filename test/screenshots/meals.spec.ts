@@ -1,11 +1,9 @@
+import { getButton } from "../playwright/controls";
+
 import { expect, test } from "./fixtures";
 
 const LONG_NAME =
   "Grandmother's slow Sunday casserole with everything from the garden, the one we make for twelve people";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function openMeals(page) {
   await getButton(page, "Add food").click();

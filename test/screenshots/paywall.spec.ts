@@ -1,8 +1,6 @@
-import { expect, test } from "./fixtures";
+import { getButton } from "../playwright/controls";
 
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: true });
-}
+import { expect, test } from "./fixtures";
 
 async function openPaywall(page) {
   await getButton(page, "Add food").click();
