@@ -56,9 +56,9 @@ function decodeGroups(text: string): string[][] {
  */
 export function encodeDocument(document: SearchDocument): string {
   return [
-    Number(document.prior.toFixed(4)),
+    Math.round(document.prior * 10_000) / 10_000,
     document.menuSection,
-    document.fiber === null ? "" : Number(document.fiber.toFixed(1)),
+    document.fiber === null ? "" : Math.round(document.fiber * 10) / 10,
     encodeGroups(document.names),
     encodeGroups(document.brands),
     encodeTerms(document.keywords),

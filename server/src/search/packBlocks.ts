@@ -11,6 +11,13 @@ export interface BlockRow {
   postings: string;
 }
 
+interface OpenBlock {
+  term: string;
+  scope: string;
+  rank: number;
+  lines: string[];
+}
+
 /** About half a page. */
 const POSTINGS_PER_BLOCK = 48;
 /** Bounds the memory of an import. Beyond it, the open blocks are written as they are. */
@@ -21,37 +28,50 @@ export async function* packBlocks(
   foods: AsyncIterable<IndexedFood>,
   importId: number,
 ): AsyncGenerator<BlockRow> {
-  const linesByKey = new Map<string, string[]>();
-  let blockCount = 0;
+  const blocksByTerm = new Map<string, OpenBlock[]>();
+  let openBlockCount = 0;
+  let rowCount = 0;
 
-  function closeBlock(key: string, lines: string[]): BlockRow {
-    linesByKey.delete(key);
-    const [term = "", scope = "", rank] = key.split(" ");
+  function getOpenBlock(term: string, scope: string, rank: number): OpenBlock {
+    let blocks = blocksByTerm.get(term);
+    if (blocks === undefined) blocksByTerm.set(term, (blocks = []));
+    for (const block of blocks) if (block.rank === rank && block.scope === scope) return block;
+
+    const block = { term, scope, rank, lines: [] };
+    blocks.push(block);
+    openBlockCount += 1;
+    return block;
+  }
+
+  /** Returns the block's postings as a row, and empties the block. */
+  function flushBlock({ term, scope, rank, lines }: OpenBlock): BlockRow {
     return {
       term,
       scope,
-      rank: Number(rank),
+      rank,
       import_id: importId,
-      block_number: blockCount++,
+      block_number: rowCount++,
       posting_count: lines.length,
-      postings: lines.join("\n"),
+      postings: lines.splice(0).join("\n"),
     };
   }
 
-  function* closeAllBlocks(): Generator<BlockRow> {
-    for (const [key, lines] of linesByKey) yield closeBlock(key, lines);
+  function* flushAllBlocks(): Generator<BlockRow> {
+    for (const blocks of blocksByTerm.values()) {
+      for (const block of blocks) if (block.lines.length > 0) yield flushBlock(block);
+    }
+    blocksByTerm.clear();
+    openBlockCount = 0;
   }
 
   for await (const food of foods) {
     const { scope, encodedDocument, postings } = createIndexEntry(food);
-    const line = `${food.id}\t${encodedDocument}`;
+    const line = [food.id, encodedDocument].join("\t");
     for (const { term, rank } of postings) {
-      const key = `${term} ${scope} ${rank}`;
-      const lines = linesByKey.get(key);
-      if (lines === undefined) linesByKey.set(key, [line]);
-      else if (lines.push(line) === POSTINGS_PER_BLOCK) yield closeBlock(key, lines);
+      const block = getOpenBlock(term, scope, rank);
+      if (block.lines.push(line) === POSTINGS_PER_BLOCK) yield flushBlock(block);
     }
-    if (linesByKey.size > MAX_OPEN_BLOCKS) yield* closeAllBlocks();
+    if (openBlockCount > MAX_OPEN_BLOCKS) yield* flushAllBlocks();
   }
-  yield* closeAllBlocks();
+  yield* flushAllBlocks();
 }
