@@ -74,7 +74,7 @@ export function useLogEntries() {
       ? ", fiber unknown"
       : ` ${formatGrams(computeTotalG(entries))} g`;
     const goalG = computeDailyGoal(getPlanForDate(plans, date), date);
-    const progress = `${formatGrams(computeTotalG(dayEntries))} of ${formatGrams(goalG)} g`;
+    const progress = `${formatGrams(computeTotalG(dayEntries))} of ${formatGrams(goalG)}\u00A0g`;
     offerUndo(`Added${amount} · ${progress} ${date === today ? "today" : "that day"}`, async () => {
       await journal.write((connection) => deleteEntries(connection, entries));
       onUndone?.();

@@ -4,6 +4,8 @@ const LIGHT_COLORS = {
   paper: "#F2EAD9",
   surface: "#FFFAEF",
   surfaceMuted: "#E7DABD",
+  /** The selected part of a `surfaceMuted` track. */
+  surfaceRaised: "#FFFAEF",
   border: "#DDCFB2",
   text: "#33291E",
   textMuted: "#6B5C48",
@@ -35,6 +37,7 @@ const DARK_COLORS: Colors = {
   paper: "#1E1B15",
   surface: "#2A251C",
   surfaceMuted: "#383124",
+  surfaceRaised: "#574D39",
   border: "#4A4130",
   text: "#F3EAD6",
   textMuted: "#BCAE94",

@@ -60,7 +60,7 @@ export function FiberInputCard({ title = "Fiber", error, ...inputProps }: FiberI
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { gap: SPACING.xs, paddingTop: SPACING.xl },
+  card: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingHorizontal: SPACING.xxs },
   row: {
     flexDirection: "row",
     alignItems: "flex-end",

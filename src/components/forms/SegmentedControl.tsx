@@ -8,6 +8,9 @@ import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../illustrations/Icon";
 import { Text } from "../typography/Text";
 
+/** With more options, equal widths would crowd the longest label on a small phone. */
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; isLocked?: boolean }[];
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             label={option.isLocked ? `${option.label}, Pro` : option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length > MAX_EQUAL_WIDTH_COUNT && styles.fittedTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -58,7 +61,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: "row", borderRadius: RADIUS.field, backgroundColor: colors.surfaceMuted },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: TOUCH_TARGET, padding: 3 },
+  fittedTarget: { flexBasis: "auto" },
   segment: {
     flex: 1,
     flexDirection: "row",
@@ -67,6 +71,6 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.xxs,
     borderRadius: RADIUS.field - 3,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 2px ${colors.shadow}` },
   text: { flexShrink: 1 },
 }));

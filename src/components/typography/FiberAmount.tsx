@@ -18,10 +18,18 @@ export function describeFiberAmount(grams: number | null): string {
 
 export function FiberAmount({ grams, size = "row" }: FiberAmountProps) {
   const isDisplay = size === "display";
-  if (grams === null) {
+  if (grams === null && isDisplay) {
     return (
-      <Text variant={isDisplay ? "heading" : "caption"} color="textMuted">
-        {isDisplay ? "Fiber unknown" : "fiber unknown"}
+      <Text variant="heading" color="textMuted">
+        Fiber unknown
+      </Text>
+    );
+  }
+  if (grams === null) {
+    // Two lines leave the row's width to the food's name.
+    return (
+      <Text variant="caption" color="textMuted" align="right">
+        {"fiber\nunknown"}
       </Text>
     );
   }

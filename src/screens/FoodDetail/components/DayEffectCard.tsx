@@ -50,7 +50,7 @@ export function DayEffectCard({ date, portion, editedEntryId }: DayEffectCardPro
           <Annotation rotationDegrees={0}>
             {fiberG === null
               ? "counts as 0 g for now"
-              : `brings ${dayName} to ${formatGrams(newTotalG)} g`}
+              : `brings ${dayName} to ${formatGrams(newTotalG)}\u00A0g`}
           </Annotation>
         </Column>
         <Character id={characterId} size={characterSize} fill={computeFill(newTotalG, goalG)} />
