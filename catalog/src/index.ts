@@ -19,4 +19,4 @@ export {
 } from "./search/searchStore.ts";
 export { getSpellingKeys } from "./search/spelling.ts";
 export type { VocabularyEntry } from "./search/vocabulary.ts";
-export { splitWords } from "./text/foldText.ts";
+export { splitWords } from "./text/splitWords.ts";

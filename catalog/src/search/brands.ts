@@ -1,4 +1,4 @@
-import { splitWords } from "../text/foldText.ts";
+import { splitWords } from "../text/splitWords.ts";
 import { isCommonTerm } from "./commonFoodLookup.ts";
 import { createLazyTermSet, extractTerms, removeDuplicates, stemWord } from "./terms.ts";
 

@@ -1,5 +1,5 @@
 import { MAX_QUERY_LENGTH } from "../food.ts";
-import { splitWords } from "../text/foldText.ts";
+import { splitWords } from "../text/splitWords.ts";
 import { isCommonPrefix, isCommonTerm } from "./commonFoodLookup.ts";
 import { isCorrectable } from "./spelling.ts";
 import { findSynonyms } from "./synonyms.ts";

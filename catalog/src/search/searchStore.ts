@@ -9,7 +9,7 @@ import { getSpellingKeys } from "./spelling.ts";
 import { removeDuplicates } from "./terms.ts";
 import { createVocabulary, type Vocabulary, type VocabularyEntry } from "./vocabulary.ts";
 
-export type VocabularyRequest = {
+type VocabularyRequest = {
   scopes: Scope[];
   terms: string[];
   /** Asks for the terms that have one of these keys, as `getSpellingKeys` returns them. */

@@ -1,4 +1,4 @@
-import { splitWords } from "../text/foldText.ts";
+import { splitWords } from "../text/splitWords.ts";
 
 const MAX_TERM_LENGTH = 24;
 const STOP_WORDS = new Set("a an and as by for from in n of on or the to w with".split(" "));

@@ -3,7 +3,7 @@ import type pg from "pg";
 import { FOOD_COLUMNS, type FoodRow, mapRowToFood } from "../database/foodRow.ts";
 import { createPostgresStore } from "./postgresStore.ts";
 
-export interface FoodSearch {
+interface FoodSearch {
   /** Returns generic foods and packaged products, best first. */
   searchFoods(query: string): Promise<Food[]>;
   /** Returns restaurant items, best first. A chain's name alone lists its menu. */

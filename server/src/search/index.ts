@@ -1,2 +1,2 @@
-export { createFoodSearch, type FoodSearch } from "./createFoodSearch.ts";
+export { createFoodSearch } from "./createFoodSearch.ts";
 export { refreshSearchIndex, SEARCH_INDEX_VERSION } from "./refreshSearchIndex.ts";

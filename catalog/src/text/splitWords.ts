@@ -5,7 +5,7 @@ const APOSTROPHES = /['`´ʼ‘’]/g;
 const LETTER_REPLACEMENTS: Record<string, string> = { æ: "ae", ł: "l", ø: "o", œ: "oe", ß: "ss" };
 
 /** Returns `text` in lower case without accents and apostrophes: "Wendy’s Crème" is "wendys creme". */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   const lowerCase = text.toLowerCase().replace(APOSTROPHES, "");
   if (!NON_ASCII.test(lowerCase)) return lowerCase;
   return lowerCase
@@ -18,7 +18,7 @@ export function foldText(text: string): string {
  * Matches a run of digits or of letters. The ranges after a-z are the alphabets of other scripts;
  * they leave out punctuation, symbols and the surrogates that encode emoji.
  */
-export const WORD_PATTERN = /[0-9]+|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7a3]+/g;
+const WORD_PATTERN = /[0-9]+|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7a3]+/g;
 
 /** Returns the folded words of `text`, in order. */
 export function splitWords(text: string): string[] {
