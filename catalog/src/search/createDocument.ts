@@ -37,9 +37,11 @@ const PRODUCT_MINOR_TERM_COST = 0.08;
 const CROWDSOURCED_COST = 0.5;
 const PRESERVED_FORM_COST = 0.3;
 const MENU_SECTION_COST = 0.1;
+const COMPONENT_COST = 2;
 
 const MAX_RELATED_TERMS = 24;
 
+const TOPPINGS_CATEGORY = "Toppings & Ingredients";
 /** Main dishes are section 0. An item without a category is listed with the sides. */
 const MENU_SECTIONS = new Map([
   ["Burgers", 0],
@@ -49,7 +51,7 @@ const MENU_SECTIONS = new Map([
   ["Sandwiches", 0],
   ["Baked Goods", 2],
   ["Desserts", 2],
-  ["Toppings & Ingredients", 3],
+  [TOPPINGS_CATEGORY, 3],
   ["Beverages", DRINKS_SECTION],
 ]);
 const SIDES_SECTION = 1;
@@ -131,7 +133,10 @@ function describeProduct(food: IndexedFood): Description {
 }
 
 function describeRestaurantItem(food: IndexedFood): Description {
-  const { significantTerms, minorTerms } = analyzeMenuItemName(food.name);
+  // "Extra Cheese, for Large Pizza" is a topping that only relates to pizza.
+  const [itemName = "", ...dishNames] =
+    food.category === TOPPINGS_CATEGORY ? food.name.split(/,? for /i) : [food.name];
+  const { significantTerms, minorTerms } = analyzeMenuItemName(itemName);
   const brands = getChainForms(food.brand ?? "");
   const isStandardSize = minorTerms.includes("medium") || minorTerms.includes("regular");
   const formCost = (minorTerms.length - (isStandardSize ? 1 : 0)) * MINOR_TERM_COST;
@@ -140,11 +145,13 @@ function describeRestaurantItem(food: IndexedFood): Description {
   const ageCost = food.publisher === "usda" ? 0.3 : 0;
   return {
     scope: "restaurant",
-    prior: -menuSection * MENU_SECTION_COST - formCost - ageCost,
+    prior:
+      -menuSection * MENU_SECTION_COST - formCost - ageCost - dishNames.length * COMPONENT_COST,
     menuSection,
     names: [removeBrand(significantTerms, brands)],
     brands,
     keywords: minorTerms,
+    relatedTerms: extractTerms(dishNames.join(" ")),
   };
 }
 

@@ -29,6 +29,8 @@ const MENU_ITEMS = [
   ["Casa Frijol", "Corn Chips", "Appetizers & Sides"],
   ["Juniper Grill", "Casa Frijol Style Black Beans", "Entrees"],
   ["Juniper Grill", "Chili", "Soup"],
+  ["Forno Rosso", "Regular Cheese, for Large Pizza", "Toppings & Ingredients"],
+  ["Forno Rosso", "Cheese Pizza, Crunchy Thin Crust", "Pizza"],
   ["Chili's", "Ribeye", "Entrees"],
 ].map(([restaurant, Item_Name, Food_Category]) => ({ restaurant, Item_Name, Food_Category }));
 
@@ -120,6 +122,12 @@ describe("searchRestaurants", () => {
     const [first] = await search.searchRestaurants("casa frijol black beans");
 
     assert.deepEqual([first.brand, first.name], ["Casa Frijol", "Black Beans"]);
+  });
+
+  it("puts a dish before a topping for that dish", async () => {
+    const [first] = await search.searchRestaurants("forno rosso cheese pizza");
+
+    assert.equal(first.name, "Cheese Pizza, Crunchy Thin Crust");
   });
 
   it("ignores apostrophes", async () => {
