@@ -13,7 +13,7 @@ export const SLOT_NAMES: Record<Slot, string> = {
   dinner: "Dinner",
   snack: "Snack",
 };
-export const UNNAMED_ENTRY_LABEL = "Manual entry";
+const UNNAMED_ENTRY_LABEL = "Manual entry";
 
 /** A snapshot: later changes to its food or meal do not reach it. */
 export const entrySchema = foodPortionSchema.extend({

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { instantSchema, localDateSchema } from "./dates";
 
 export const MAX_NOTE_LENGTH = 1000;
-export const MAX_SYMPTOM_LEVEL = 4;
+const MAX_SYMPTOM_LEVEL = 4;
 export const BRISTOL_TYPES = [1, 2, 3, 4, 5, 6, 7] as const;
 export const COMFORTABLE_TYPE_RANGE = { low: 3, high: 5 } as const;
 /** The levels of a new check-in. They give a day that is neither good nor bad. */

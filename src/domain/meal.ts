@@ -9,7 +9,7 @@ import { computePortionFiberMg, isFiberUnknown, portionSchema, resolveServing } 
 
 export const MAX_INGREDIENT_COUNT = 50;
 
-export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 /** A portion of one food, with its name and fiber as they were when it was chosen. */
 export const foodPortionSchema = portionSchema.extend({

@@ -6,7 +6,7 @@ import { computeFisherPValue, type Proportion } from "./statistics";
 
 export const PATTERN_PERIOD: Period = "year";
 export const MIN_CHECK_IN_COUNT = 14;
-export const MIN_FOOD_DAY_COUNT = 3;
+const MIN_FOOD_DAY_COUNT = 3;
 const MIN_BETTER_RATIO = 1.5;
 const MAX_WORSE_RATIO = 0.67;
 const MAX_CLUE_COUNT = 5;

@@ -1,4 +1,4 @@
-export const LOOKUP_TIMEOUT_MS = 8000;
+const LOOKUP_TIMEOUT_MS = 8000;
 
 export type LookupOutcome<Value> =
   | { status: "answered"; value: Value }

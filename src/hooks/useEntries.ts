@@ -1,4 +1,4 @@
-import { keepPreviousData } from "@tanstack/react-query";
+import { keepPreviousData, useQueryClient } from "@tanstack/react-query";
 import type { Food } from "@understory/catalog";
 
 import { loadDayOverview } from "@/db/repositories/dayOverview";
@@ -13,19 +13,25 @@ import {
   type Slot,
 } from "@/domain/entry";
 import { formatGrams } from "@/domain/fiber";
-import { computeDailyGoal, getPlanForDate } from "@/domain/plan";
 import { isFiberUnknown } from "@/domain/portion";
 
+import { JOURNAL_QUERY_KEY } from "./queryClient";
 import { useJournalQuery } from "./useJournalQuery";
 import { useOfferUndo } from "./useOfferUndo";
-import { useProfile } from "./useProfile";
+import { useDayPlan } from "./useProfile";
 import { useServices } from "./useServices";
 import { useStorage } from "./useStorage";
 
-export function useEntries(date: LocalDate, isEnabled = true) {
-  return useJournalQuery(["entries", date], (connection) => listEntries(connection, date), {
-    enabled: isEnabled,
-  });
+export function useEntries(date: LocalDate) {
+  return useJournalQuery(["entries", date], (connection) => listEntries(connection, date));
+}
+
+/** Keeps the entries of `date` loaded without rendering, and returns a function that gets them. */
+function useGetLoadedEntries(date: LocalDate) {
+  const queryClient = useQueryClient();
+  const key = ["entries", date];
+  useJournalQuery(key, (connection) => listEntries(connection, date), { notifyOnChangeProps: [] });
+  return () => queryClient.getQueryData<Entry[]>([JOURNAL_QUERY_KEY, ...key]);
 }
 
 /** Reads what Today shows. The last result stays while disabled and while another date loads. */
@@ -38,7 +44,6 @@ export function useDayOverview(date: LocalDate, today: LocalDate, isEnabled: boo
 }
 
 export interface LogRequest {
-  date: LocalDate;
   slot: Slot;
   contents: readonly EntryContent[];
   /** Saved with the entries, so that it becomes one of the user's foods. */
@@ -46,14 +51,26 @@ export interface LogRequest {
   onUndone?(): void;
 }
 
-/** Returns a function that logs entries in one transaction and offers undo with the new total. */
-export function useLogEntries() {
+function describeAddition(entries: Entry[], dayEntries: Entry[], goalG: number, isToday: boolean) {
+  const amount = entries.every(isFiberUnknown)
+    ? ", fiber unknown"
+    : ` ${formatGrams(computeTotalG(entries))} g`;
+  const progress = `${formatGrams(computeTotalG(dayEntries))} of ${formatGrams(goalG)}\u00A0g`;
+  return `Added${amount} · ${progress} ${isToday ? "today" : "that day"}`;
+}
+
+/**
+ * Returns a function that logs entries to `date` in one transaction, and offers undo with the new
+ * total. The total shows before the commit; when the write fails, the caller's error replaces it.
+ */
+export function useLogEntries(date: LocalDate) {
   const { clock, createId, haptics } = useServices();
   const { journal } = useStorage();
-  const { plans } = useProfile();
+  const { goalG } = useDayPlan(date);
+  const getLoadedEntries = useGetLoadedEntries(date);
   const offerUndo = useOfferUndo();
 
-  return async ({ date, slot, contents, food, onUndone }: LogRequest) => {
+  return async ({ slot, contents, food, onUndone }: LogRequest) => {
     const now = clock.getNow();
     const today = toLocalDate(now);
     if (date > today) throw new RangeError(`date must be at most ${today}, received ${date}`);
@@ -63,22 +80,23 @@ export function useLogEntries() {
       const createdAt = new Date(now.getTime() + index).toISOString();
       return createEntry(content, { id: createId(), date, slot, createdAt });
     });
-    const dayEntries = await journal.write(async (connection) => {
+    const showTotal = (dayEntries: Entry[]) =>
+      offerUndo(describeAddition(entries, dayEntries, goalG, date === today), async () => {
+        await journal.write((connection) => deleteEntries(connection, entries));
+        onUndone?.();
+      });
+
+    haptics.play("impact");
+    const loadedEntries = getLoadedEntries();
+    const expectedEntries = loadedEntries && [...loadedEntries, ...entries];
+    if (expectedEntries) showTotal(expectedEntries);
+    const storedEntries = await journal.write(async (connection) => {
       if (food && !(await findFoodRecord(connection, food.id))) await saveFood(connection, food);
       await saveEntries(connection, entries);
       return listEntries(connection, date);
     });
-
-    haptics.play("impact");
-    const amount = entries.every(isFiberUnknown)
-      ? ", fiber unknown"
-      : ` ${formatGrams(computeTotalG(entries))} g`;
-    const goalG = computeDailyGoal(getPlanForDate(plans, date), date);
-    const progress = `${formatGrams(computeTotalG(dayEntries))} of ${formatGrams(goalG)}\u00A0g`;
-    offerUndo(`Added${amount} · ${progress} ${date === today ? "today" : "that day"}`, async () => {
-      await journal.write((connection) => deleteEntries(connection, entries));
-      onUndone?.();
-    });
+    // `loadedEntries` lags behind when two rows are added in quick succession.
+    if (storedEntries.length !== expectedEntries?.length) showTotal(storedEntries);
   };
 }
 

@@ -9,7 +9,7 @@ import { useStorage } from "./useStorage";
 export function useJournalQuery<Data>(
   key: readonly unknown[],
   task: (connection: SqlConnection) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" | "subscribed" | "gcTime">,
+  options?: Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" | "notifyOnChangeProps">,
 ) {
   const { journal } = useStorage();
   return useQuery<Data>({

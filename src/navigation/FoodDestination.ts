@@ -22,7 +22,7 @@ export interface JournalDestination extends FoodReceiver {
   setSlot(slot: Slot): void;
 }
 
-export interface MealDestination extends FoodReceiver {
+interface MealDestination extends FoodReceiver {
   kind: "meal";
 }
 

@@ -17,10 +17,10 @@ const Stack = createNativeStackNavigator<LogFlowRoutes>();
 /** The modal that adds or edits the entries of one date. */
 export function LogFlow({ route, navigation }: RootScreenProps<"LogFlow">) {
   const now = useNow();
-  const logEntries = useLogEntries();
   const [chosenSlot, setSlot] = useState(route.params.slot);
   const date = route.params.date ?? toLocalDate(now);
   const slot = chosenSlot ?? getDefaultSlot(now);
+  const logEntries = useLogEntries(date);
 
   const destination: JournalDestination = {
     kind: "journal",
@@ -28,7 +28,7 @@ export function LogFlow({ route, navigation }: RootScreenProps<"LogFlow">) {
     slot,
     setSlot,
     addPortion: (food, portion, onUndone) =>
-      logEntries({ date, slot, food, contents: [createFoodPortion(food, portion)], onUndone }),
+      logEntries({ slot, food, contents: [createFoodPortion(food, portion)], onUndone }),
     closePicker: () => navigation.popTo("Tabs", { screen: "Today" }),
   };
 

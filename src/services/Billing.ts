@@ -11,7 +11,7 @@ export interface BillingPlan {
   trialDays: number;
 }
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { status: "purchased"; entitlement: Entitlement }
   | { status: "cancelled" }
   | { status: "failed" };

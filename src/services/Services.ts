@@ -39,13 +39,13 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: "text/csv" | "application/json";
   text: string;
 }
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;

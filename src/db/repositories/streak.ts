@@ -7,10 +7,11 @@ import type { SqlConnection } from "../SqlConnection";
  * from `today`, or from the day before while `today` is empty.
  */
 export async function countStreakDays(connection: SqlConnection, today: LocalDate) {
+  // The smallest index comes first, so a long streak reads the fewest pages.
   const createActivityTest = (day: string) => `(
-    EXISTS (SELECT 1 FROM entries WHERE date = ${day})
-    OR EXISTS (SELECT 1 FROM checkIns WHERE date = ${day})
+    EXISTS (SELECT 1 FROM checkIns WHERE date = ${day})
     OR EXISTS (SELECT 1 FROM stoolLogs WHERE date = ${day})
+    OR EXISTS (SELECT 1 FROM entries WHERE date = ${day})
   )`;
   // `days` runs back from yesterday and ends with the first empty day, which is not counted.
   const [row] = await connection.getAllAsync<{ dayCount: number }>(

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildFood } from "@test/helpers/builders";
+import { failNextWrite } from "@test/helpers/databases";
 import { renderAddFood, searchFoods } from "@test/helpers/foodLogging";
 import { advanceTime, pressButton, pressControl, waitUntilIdle } from "@test/helpers/renderApp";
 
@@ -36,6 +37,25 @@ describe("one-tap logging", () => {
     await pressButton("Add Pear");
 
     expect(await app.readTable("entries")).toHaveLength(1);
+  });
+
+  it("shows the total of both rows when two are added at once", async () => {
+    await renderAddFood();
+
+    await fireEvent.press(screen.getByRole("button", { name: "Add Pear" }));
+    await pressButton("Add Raspberries");
+
+    expect(screen.getByText("Added 8 g · 13.5 of 25 g today")).toBeOnTheScreen();
+  });
+
+  it("replaces the new total with an error when the write fails", async () => {
+    const app = await renderAddFood();
+    failNextWrite(app.connection);
+
+    await pressButton("Add Pear");
+
+    expect(screen.getByText(/didn't save/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Added/)).toBeNull();
   });
 
   it("removes the entry on undo", async () => {

@@ -46,14 +46,14 @@ export function MealsScreen() {
   const { date, slot, setSlot } = useJournalDestination();
   const today = useToday();
   const { isPro, requirePro } = useProGate();
-  const logEntries = useLogEntries();
+  const logEntries = useLogEntries(date);
   const { data: meals, isError, refetch } = useMeals();
   const [query, setQuery] = useState("");
   const mealCount = meals?.length ?? 0;
   const shownMeals = filterMeals(meals ?? [], query);
 
   const logMeal = (meal: Meal, onUndone: () => void) =>
-    logEntries({ date, slot, contents: [createMealContent(meal)], onUndone });
+    logEntries({ slot, contents: [createMealContent(meal)], onUndone });
   const openEditor = () => navigation.navigate("MealFlow", { name: "", items: [] });
 
   function renderEmptyList() {

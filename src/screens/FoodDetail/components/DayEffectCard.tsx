@@ -1,5 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
-
 import { RangeBand } from "@/components/charts/RangeBand";
 import { Character } from "@/components/illustrations/Character";
 import { Card } from "@/components/layout/Card";
@@ -33,9 +31,7 @@ export function DayEffectCard({ date, portion, editedEntryId }: DayEffectCardPro
   const characterId = useShownCharacterId();
   const characterSize = useIsCompact() ? 72 : 96;
   const dayName = date === useToday() ? "today" : formatMonthDay(date);
-  // Paused once the screen closes, when the new entry would be counted twice.
-  const otherEntries =
-    useEntries(date, useIsFocused()).data?.filter(({ id }) => id !== editedEntryId) ?? [];
+  const otherEntries = useEntries(date).data?.filter(({ id }) => id !== editedEntryId) ?? [];
   const fiberG = portion ? computePortionFiberG(portion) : 0;
   const newTotalG = computeTotalG([
     ...otherEntries,

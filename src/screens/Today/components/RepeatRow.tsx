@@ -24,12 +24,12 @@ interface RepeatRowProps {
 /** Offers to log the previous day's entries of an empty slot again. */
 export function RepeatRow({ date, slot, isToday, previousEntries }: RepeatRowProps) {
   const styles = useStyles();
-  const logEntries = useLogEntries();
+  const logEntries = useLogEntries(date);
   // The new entries take the user's corrections since the previous day.
   const foods = useIngredientFoods(previousEntries);
   const contents = previousEntries.map((entry) => resolveIngredient(entry, foods));
   const fiberG = computeMealFiberG(contents);
-  const { add } = useQuickAdd((onUndone) => logEntries({ date, slot, contents, onUndone }));
+  const { add } = useQuickAdd((onUndone) => logEntries({ slot, contents, onUndone }));
   const title = isToday ? `Repeat yesterday's ${slot}` : `Repeat the previous day's ${slot}`;
   const names = contents.map(({ label }) => label).join(" · ");
   return (

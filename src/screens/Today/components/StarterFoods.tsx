@@ -19,13 +19,12 @@ const ROW_COUNT = 2;
 export function StarterFoods({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
   const { clock } = useServices();
-  const logEntries = useLogEntries();
+  const logEntries = useLogEntries(date);
   const { data } = useFoodSuggestions("catalog", useIsFocused());
   if (!data) return null;
 
   const addPortion = (food: Food, portion: Portion, onUndone: () => void) =>
     logEntries({
-      date,
       slot: getDefaultSlot(clock.getNow()),
       food,
       contents: [createFoodPortion(food, portion)],
