@@ -1,7 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from "react";
 import { AccessibilityInfo } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 
@@ -21,7 +29,9 @@ export interface SnackbarMessage {
 }
 
 const MessageContext = createContext<SnackbarMessage | null>(null);
-const SetMessageContext = createContext<(message: SnackbarMessage | null) => void>(() => undefined);
+const SetMessageContext = createContext<Dispatch<SetStateAction<SnackbarMessage | null>>>(
+  () => undefined,
+);
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
@@ -51,6 +61,9 @@ export function SnackbarHost() {
   const message = use(MessageContext);
   const setMessage = use(SetMessageContext);
   const isFocused = useIsFocused();
+  // An offer to undo does not follow the user to a newly opened screen.
+  useEffect(() => setMessage((current) => (current?.onUndo ? null : current)), [setMessage]);
+
   if (message === null || !isFocused) return null;
 
   const { text, isError, onUndo } = message;

@@ -11,6 +11,7 @@ import { createPlainServing, listServings } from "@/domain/portion";
 import { useAction } from "@/hooks/useAction";
 import { useRemoveFood } from "@/hooks/useFoods";
 import { useStorage } from "@/hooks/useStorage";
+import { useFoodDestination } from "@/navigation/FoodDestination";
 import type { FoodPickerScreenProps } from "@/navigation/routes";
 import { useConfirmDiscard } from "@/navigation/useConfirmDiscard";
 
@@ -22,6 +23,7 @@ import { useManualFoodForm } from "../ManualEntry/useManualFoodForm";
 export function EditFoodScreen({ route, navigation }: FoodPickerScreenProps<"EditFood">) {
   const { food } = route.params;
   const { foodService } = useStorage();
+  const { closePicker } = useFoodDestination();
   const removeFood = useRemoveFood();
   const defaultValues = { name: food.name, fiberG: String(listServings(food)[0].fiberG ?? "") };
   const { control, handleSubmit } = useManualFoodForm(defaultValues, true);
@@ -39,7 +41,10 @@ export function EditFoodScreen({ route, navigation }: FoodPickerScreenProps<"Edi
     async () => {
       await removeFood(food);
       allowExit();
-      navigation.popTo("AddFood");
+      // A food that was opened from Today has no list to return to.
+      const hasList = navigation.getState().routes.some(({ name }) => name === "AddFood");
+      if (hasList) navigation.popTo("AddFood");
+      else closePicker();
     },
     { isSingleUse: true },
   );

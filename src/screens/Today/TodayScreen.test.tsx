@@ -60,6 +60,15 @@ describe("entries", () => {
     expect(getCharacter("6 of 25 g")).toBeOnTheScreen();
   });
 
+  it("withdraws the offer to undo when another screen opens", async () => {
+    await renderApp();
+    await pressButton("Add Pear");
+
+    await pressButton(/^Pear, /);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
   it("repeats the previous day's entries of an empty slot", async () => {
     const entries = [2, 3].map((fiberG) => buildEntry({ date: YESTERDAY, slot: "dinner", fiberG }));
     const app = await renderApp({ records: { entries } });
@@ -82,7 +91,7 @@ describe("entries", () => {
   });
 
   it("opens Add Food on the slot whose plus button was pressed", async () => {
-    await renderApp({ records: { entries: [buildEntry()] } });
+    await renderApp({ records: { entries: [buildEntry({ slot: "dinner" })] } });
 
     await pressButton("Add to dinner");
 

@@ -26,7 +26,7 @@ export function DayPage({ overview, isToday, onAddToSlot }: DayPageProps) {
     slot,
     entries: entries.filter((entry) => entry.slot === slot),
     previousEntries: previousDayEntries.filter((entry) => entry.slot === slot),
-  })).filter(({ previousEntries }) => !isEmpty || previousEntries.length > 0);
+  })).filter((section) => section.entries.length > 0 || section.previousEntries.length > 0);
 
   return (
     <>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useShowSnackbar } from "@/components/feedback/Snackbar";
 import { PortionRow } from "@/components/food/PortionRow";
 import { getDeleteActionProps, SwipeToDelete } from "@/components/layout/SwipeToDelete";
 import type { Entry } from "@/domain/entry";
@@ -10,15 +9,11 @@ import { useDeleteEntry } from "@/hooks/useEntries";
 
 export function EntryRow({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
-  const showSnackbar = useShowSnackbar();
   const deleteEntry = useDeleteEntry();
   const { run: onDelete } = useAction(() => deleteEntry(entry));
 
-  function openEditor() {
-    // A pending Undo could remove the entry while it is being edited.
-    showSnackbar(null);
+  const openEditor = () =>
     navigation.navigate("LogFlow", { date: entry.date, screen: "EditEntry", params: { entry } });
-  }
 
   return (
     <SwipeToDelete onDelete={onDelete}>

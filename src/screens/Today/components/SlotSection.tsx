@@ -79,14 +79,13 @@ export function SlotSection({
           />
         </Row>
       </SectionHeader>
-      {hasEntries && (
+      {hasEntries ? (
         <ListCard>
           {entries.map((entry) => (
             <EntryRow key={entry.id} entry={entry} />
           ))}
         </ListCard>
-      )}
-      {!hasEntries && previousEntries.length > 0 && (
+      ) : (
         <RepeatRow date={date} slot={slot} isToday={isToday} previousEntries={previousEntries} />
       )}
     </View>
