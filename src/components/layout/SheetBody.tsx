@@ -17,7 +17,7 @@ interface SheetBodyProps {
 
 /** The content of a `Sheet`. `children` scroll when the sheet is too short for them. */
 export function SheetBody({ footer, children }: SheetBodyProps) {
-  const { background } = useColors();
+  const { paper } = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // The sheet takes its height from the scroll content, which therefore reserves the footer's.
@@ -36,7 +36,7 @@ export function SheetBody({ footer, children }: SheetBodyProps) {
         style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
       >
         <LinearGradient
-          colors={[`${background}00`, background]}
+          colors={[`${paper}00`, paper]}
           locations={[0, 0.1]}
           style={StyleSheet.absoluteFill}
         />

@@ -40,6 +40,6 @@ export const SYMPTOM_SCALES: readonly SymptomScale[] = [
 /** Returns "Gas: a little · Bloating: some · Energy: good". */
 export function describeLevels(levels: SymptomLevels): string {
   return SYMPTOM_SCALES.map(
-    ({ key, title, stepNames }) => `${title}: ${stepNames[levels[key]]}`,
+    ({ key, title, stepNames }) => `${title}:\u00A0${stepNames[levels[key]]}`,
   ).join(" · ");
 }
