@@ -60,7 +60,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { flexDirection: "row", borderRadius: RADIUS.field, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.surfaceMuted,
+  },
   target: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: TOUCH_TARGET, padding: 3 },
   fittedTarget: { flexBasis: "auto" },
   segment: {

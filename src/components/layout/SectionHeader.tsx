@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { SPACING } from "@/theme/tokens";
+
 import { Text } from "../typography/Text";
 
 import { WavyDivider } from "./Divider";
@@ -23,5 +25,5 @@ export function SectionHeader({ title, children }: { title: string; children?: R
 
 const styles = StyleSheet.create({
   header: { minHeight: 44 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.xs },
 });
