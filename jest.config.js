@@ -60,6 +60,9 @@ function createPhoneProject(platform, preset) {
 module.exports = {
   // A screen test renders the whole navigator, and the first one in a file also compiles it.
   testTimeout: 60_000,
+  // Each file loads its own React Native, so a worker's heap grows and is slow to release.
+  workerIdleMemoryLimit: "1500MB",
+  workerGracefulExitTimeout: 10_000,
   // The default leaves one core free, which is half of a two-core CI machine.
   ...(process.env.CI && { maxWorkers: "100%" }),
   projects: [

@@ -12,7 +12,7 @@ export const DATASETS = [
   "custom",
 ] as const;
 
-export type Dataset = (typeof DATASETS)[number];
+type Dataset = (typeof DATASETS)[number];
 
 /** Why a record's fiber is unknown. The values are printed in the import report. */
 export type UnknownFiberReason =
