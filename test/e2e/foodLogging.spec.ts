@@ -24,6 +24,8 @@ test("a new user logs a USDA food and finds it after a restart", async ({ page, 
   await searchFoods(page, "banana");
   await getButton(page, "Add Banana").tap();
   await expect(page.getByText("Added 3.1 g · 3.1 of 25 g today")).toBeVisible();
+  await getButton(page, "Close").tap();
+  await expect(getCharacter(page)).toHaveAccessibleName("Mushroom: 3.1 of 25 g fiber");
   await page.reload();
 
   await expect(getCharacter(page)).toHaveAccessibleName("Mushroom: 3.1 of 25 g fiber");

@@ -32,3 +32,19 @@ it("asks for an update when the journal has a newer schema version", async () =>
 
   expect(screen.getByText("Time for an update")).toBeOnTheScreen();
 });
+
+it("reopens the journal after a screen fails to render", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  function FailingDatePicker() {
+    throw new Error("render failed");
+  }
+  await renderApp({
+    configureServices: (services) => Object.assign(services, { DatePicker: FailingDatePicker }),
+  });
+
+  await pressButton(/Choose a date/);
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+  await pressButton("Try again");
+
+  expect(screen.getByRole("tab", { name: "Today" })).toBeOnTheScreen();
+});
