@@ -15,9 +15,12 @@ export async function deleteAllData() {
   await pressButton("Delete everything");
 }
 
-/** Deletes an entry on Today, then opens Settings while its Undo is still offered. */
+/** Deletes an entry on Today, then returns to Settings while its Undo is still offered. */
 export async function renderSettingsWithPendingUndo() {
-  const app = await renderApp({ records: { entries: [buildEntry({ label: "Barley salad" })] } });
+  const app = await renderSettings({
+    records: { entries: [buildEntry({ label: "Barley salad" })] },
+  });
+  await pressControl("tab", "Today");
   await pressButton(/^Barley salad/);
   await pressButton(/^Delete/);
   await pressControl("tab", "Settings");
