@@ -16,22 +16,29 @@ import { formatGrams } from "@/domain/fiber";
 import { isFiberUnknown } from "@/domain/portion";
 
 import { JOURNAL_QUERY_KEY } from "./queryClient";
-import { useJournalQuery } from "./useJournalQuery";
+import { useJournalQuery, type JournalQueryOptions } from "./useJournalQuery";
 import { useOfferUndo } from "./useOfferUndo";
 import { useDayPlan } from "./useProfile";
 import { useServices } from "./useServices";
 import { useStorage } from "./useStorage";
 
-export function useEntries(date: LocalDate) {
-  return useJournalQuery(["entries", date], (connection) => listEntries(connection, date));
+function getEntriesKey(date: LocalDate) {
+  return ["entries", date];
+}
+
+export function useEntries(date: LocalDate, options?: JournalQueryOptions<Entry[]>) {
+  return useJournalQuery(
+    getEntriesKey(date),
+    (connection) => listEntries(connection, date),
+    options,
+  );
 }
 
 /** Keeps the entries of `date` loaded without rendering, and returns a function that gets them. */
 function useGetLoadedEntries(date: LocalDate) {
   const queryClient = useQueryClient();
-  const key = ["entries", date];
-  useJournalQuery(key, (connection) => listEntries(connection, date), { notifyOnChangeProps: [] });
-  return () => queryClient.getQueryData<Entry[]>([JOURNAL_QUERY_KEY, ...key]);
+  useEntries(date, { notifyOnChangeProps: [] });
+  return () => queryClient.getQueryData<Entry[]>([JOURNAL_QUERY_KEY, ...getEntriesKey(date)]);
 }
 
 /** Reads what Today shows. The last result stays while disabled and while another date loads. */

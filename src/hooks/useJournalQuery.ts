@@ -5,11 +5,16 @@ import type { SqlConnection } from "@/db/SqlConnection";
 import { JOURNAL_QUERY_KEY } from "./queryClient";
 import { useStorage } from "./useStorage";
 
+export type JournalQueryOptions<Data> = Pick<
+  UseQueryOptions<Data>,
+  "enabled" | "placeholderData" | "notifyOnChangeProps"
+>;
+
 /** Reads from the journal, and again after each write. `key` names every input of `task`. */
 export function useJournalQuery<Data>(
   key: readonly unknown[],
   task: (connection: SqlConnection) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, "enabled" | "placeholderData" | "notifyOnChangeProps">,
+  options?: JournalQueryOptions<Data>,
 ) {
   const { journal } = useStorage();
   return useQuery<Data>({
